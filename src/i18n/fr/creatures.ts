@@ -1,0 +1,3 @@
+import type { creatures as english } from '../en/creatures'
+
+export const creatures: typeof english = {}
