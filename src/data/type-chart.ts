@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize'
+
 import { TYPE_IDS, type Multiplier, type TypeFacts, type TypeId } from '../types/game'
 import records from './json/types.json'
 
@@ -17,6 +19,6 @@ export function weaknessesOf(defender: TypeId): TypeId[] {
 }
 
 /** The types that this one is ×2 against. */
-export function strengthsOf(attacker: TypeId): TypeId[] {
-  return TYPE_IDS.filter((defender) => multiplierOf(attacker, defender) === 2)
-}
+export const strengthsOf = memoize((attacker: TypeId): readonly TypeId[] =>
+  TYPE_IDS.filter((defender) => multiplierOf(attacker, defender) === 2),
+)
