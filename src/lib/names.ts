@@ -15,3 +15,8 @@ export function splitName(name: string): { species: string; form: string | null 
 export function paddedNumber(listNumber: number): string {
   return String(listNumber).padStart(3, '0')
 }
+
+/** The two letters of a portrait. */
+export function initialsOf(name: string): string {
+  return name.replace('. ', '').slice(0, 2)
+}

@@ -9,6 +9,11 @@ export function attackAt(creature: Creature, level: number | undefined): number 
   return baseAttack + Math.floor(((maxAttack - baseAttack) * (level - 1)) / (maxLevel - 1))
 }
 
-export function effectivePower(creature: Creature, level: number | undefined, foe: TypeId): number {
-  return attackAt(creature, level) * multiplierOf(creature.type, foe)
+/** With no foe, it is the attack alone. */
+export function effectivePower(
+  creature: Creature,
+  level: number | undefined,
+  foe: TypeId | undefined,
+): number {
+  return attackAt(creature, level) * (foe ? multiplierOf(creature.type, foe) : 1)
 }

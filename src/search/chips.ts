@@ -1,10 +1,11 @@
+import truncate from 'lodash/truncate'
 import uniqBy from 'lodash/uniqBy'
 
 import type { Language } from '../types/language'
 import { describeSort, describeTerm } from './describe'
 import { withoutTerms } from './edit'
 import { SETTINGS } from './filters/settings'
-import { settle, type SearchInput } from './input'
+import { inputFromText, settle, type SearchInput } from './input'
 import type { Query, Term } from './query'
 import { printTerm } from './syntax/print'
 
@@ -43,4 +44,24 @@ export function chipsOf(input: SearchInput, language: Language): Chip[] {
     })
   }
   return uniqBy(chips, (chip) => chip.id)
+}
+
+/** A chip for all that narrows the results: each term, and the text left in the box. */
+export function narrowingChips(input: SearchInput, language: Language): Chip[] {
+  const { settled, text } = settle(input)
+  const chips = chipsOf(input, language).filter((chip) => chip.term)
+  if (!text.trim()) return chips
+  const label = describeTerm(
+    { kind: 'phrase', text: truncate(text.trim(), { omission: '…' }) },
+    language,
+  )
+  return [...chips, { id: 'text', label, without: { settled, text: '' } }]
+}
+
+/** A saved or recent search in a player's words. */
+export function describeText(query: string, language: Language): string {
+  const input = inputFromText(query)
+  return [input.text, ...chipsOf(input, language).map(({ label }) => label)]
+    .filter(Boolean)
+    .join(' · ')
 }

@@ -10,6 +10,7 @@ import type { ListSort, Roster, SortColumn } from '../types/player'
 import type { Source, Subject } from './filters/filter'
 import { CHOICE_FILTERS, NUMBER_FILTERS, type ChoiceKey, type NumberKey } from './filters/table'
 import type { Matcher } from './names/matcher'
+import type { Term } from './query'
 import { subjectOf } from './subject'
 
 /** Everything beside its terms that a search depends on. */
@@ -17,6 +18,7 @@ export interface View {
   roster: Roster
   language: Language
   withSwaps: boolean
+  within?: Term[]
 }
 
 /** Each value that some creature holds has a code, counted from 0. */
@@ -58,7 +60,7 @@ export const SORT_RULES: Record<SortColumn, SortRule> = {
 }
 
 /** Whether a table that reads these sources is the same for both rosters. */
-export function agreeOn(reads: readonly Source[], one: Roster, other: Roster): boolean {
+function agreeOn(reads: readonly Source[], one: Roster, other: Roster): boolean {
   return reads.every((source) =>
     source === 'favourite' ? one.favourites === other.favourites : one.caught === other.caught,
   )

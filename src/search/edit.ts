@@ -1,3 +1,4 @@
+import type { ListSort, SortColumn } from '../types/player'
 import { CHOICE_FILTERS, type ChoiceKey, type NumberKey } from './filters/table'
 import { not, rangeOf, type ChoiceTerm, type NumberTerm, type Query, type Term } from './query'
 import { printTerm } from './syntax/print'
@@ -79,4 +80,14 @@ export function withRange(query: Query, key: NumberKey, [min, max]: Range): Quer
   if (min === -Infinity)
     return withTerm(others, { kind: 'compare', key, comparison: '<=', value: max })
   return withTerm(others, { kind: 'between', key, min, max })
+}
+
+const BEST_FIRST_COLUMNS: SortColumn[] = ['atk', 'favourite', 'caught']
+
+/** A second tap on a column reverses it. */
+export function nextSort(current: ListSort | null, column: SortColumn): ListSort {
+  return {
+    column,
+    desc: current?.column === column ? !current.desc : BEST_FIRST_COLUMNS.includes(column),
+  }
 }

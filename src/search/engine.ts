@@ -3,7 +3,7 @@ import orderBy from 'lodash/orderBy'
 import { creatures } from '../data/creatures'
 import type { Creature } from '../types/creature'
 import type { Language } from '../types/language'
-import type { ListSort, Roster } from '../types/player'
+import { DEFAULT_SORT, type ListSort, type Roster } from '../types/player'
 import { addAll, emptySet, pick, sizeOf, subtract, tally } from './bitset'
 import { createCreatureIndex, type CreatureIndex, type View } from './creature-index'
 import { pickTerms } from './edit'
@@ -11,11 +11,13 @@ import { evaluate } from './evaluate'
 import { CHOICE_FILTERS, type ChoiceKey, type NumberKey } from './filters/table'
 import type { Matches } from './names/matcher'
 import { creatureMatcher } from './names/matchers'
-import type { Query } from './query'
+import type { Query, Term } from './query'
 
 export interface SearchContext {
   roster: Roster
   language: Language
+  /** Terms that a screen always applies, beside the player's. */
+  within?: Term[]
 }
 
 export interface Ordering {
@@ -40,16 +42,14 @@ export interface Engine {
   numbersOf: (query: Query, context: SearchContext, key: NumberKey) => number[]
 }
 
-export const DEFAULT_SORT: ListSort = { column: 'no', desc: false }
-
 function rankedRows(named: Matches[]): number[] {
   if (named.length < 2) return named[0]?.rows ?? []
   const fits = named.flatMap(({ rows, costs }) => rows.map((row, at) => ({ row, cost: costs[at] })))
   return [...new Set(orderBy(fits, ['cost', 'row']).map(({ row }) => row))]
 }
 
-function viewOf({ withSwaps }: Query, { roster, language }: SearchContext): View {
-  return { roster, language, withSwaps }
+function viewOf({ withSwaps }: Query, { roster, language, within }: SearchContext): View {
+  return { roster, language, withSwaps, within }
 }
 
 export function createEngine(index: CreatureIndex): Engine {

@@ -78,5 +78,5 @@ export function evaluate(index: CreatureIndex, view: View, terms: Term[]): Evalu
     }
   }
 
-  return { matching: run({ kind: 'all', terms }, false), named }
+  return { matching: run({ kind: 'all', terms: terms.concat(view.within ?? []) }, false), named }
 }

@@ -42,14 +42,22 @@ export function isPhrase(term: Term): term is PhraseTerm {
   return term.kind === 'phrase'
 }
 
+function isWords(term: Term): boolean {
+  return isPhrase(term) || isPhrase(not(term))
+}
+
+function hasWords(term: Term): boolean {
+  return term.kind === 'all' ? term.terms.some(hasWords) : isPhrase(term)
+}
+
 /** The terms of one AND group, its bare words joined into one phrase at the end. */
 export function conjoin(terms: Term[]): Term[] {
-  const hasWords = (term: Term): boolean =>
-    term.kind === 'all' ? term.terms.some(hasWords) : isPhrase(term)
-  // Brackets matter only while they keep two phrases apart.
-  const keepsApart = terms.filter(hasWords).length > 1
+  // Brackets matter only while they hold a filter and keep two phrases apart.
+  const keepApart = terms.filter(hasWords).length > 1
   const flat = terms.flatMap((term) =>
-    term.kind === 'all' && !(keepsApart && hasWords(term)) ? term.terms : term,
+    term.kind !== 'all' || (keepApart && hasWords(term) && !term.terms.every(isWords))
+      ? term
+      : term.terms,
   )
   const words = flat.filter(isPhrase).map((phrase) => phrase.text)
   if (words.length === 0) return flat

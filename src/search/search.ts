@@ -1,9 +1,8 @@
 import maxBy from 'lodash/maxBy'
 
-import { chipsOf, type Chip } from './chips'
-import { describeTerm } from './describe'
+import { narrowingChips, type Chip } from './chips'
 import { engine, type Found, type Ordering, type SearchContext } from './engine'
-import { readInput, settle, type SearchInput } from './input'
+import { readInput, type SearchInput } from './input'
 import type { Query } from './query'
 import { sourcesOf } from './subject'
 import { isPastLimit, type Problem } from './syntax/problems'
@@ -46,16 +45,10 @@ export function bestRemoval(
   input: SearchInput,
   context: SearchContext,
 ): (Chip & { count: number }) | undefined {
-  const { settled, text } = settle(input)
-  const chips = chipsOf(input, context.language).filter((chip) => chip.term)
-  if (text && chips.length > 0) {
-    chips.push({
-      id: 'text',
-      label: describeTerm({ kind: 'phrase', text }, context.language),
-      without: { settled, text: '' },
-    })
-  }
-  const removals = chips.map((chip) => ({ ...chip, count: countResults(chip.without, context) }))
+  const removals = narrowingChips(input, context.language).map((chip) => ({
+    ...chip,
+    count: countResults(chip.without, context),
+  }))
   return maxBy(
     removals.filter(({ count }) => count > 0),
     ({ count }) => count,

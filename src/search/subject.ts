@@ -1,5 +1,4 @@
-import { skills } from '../data/skills'
-import { skillInUse } from '../lib/skill-rules'
+import { possibleSkills, skillInUse } from '../lib/skill-rules'
 import type { Creature } from '../types/creature'
 import type { Caught, Roster } from '../types/player'
 import type { Skill } from '../types/skill'
@@ -9,10 +8,6 @@ import { ENTRIES, valuesOf } from './filters/vocabulary'
 import { leavesOf, type ChoiceTerm, type Leaf, type NumberTerm, type Query } from './query'
 
 export const EMPTY_ROSTER: Roster = { favourites: new Map(), caught: new Map() }
-
-function possibleSkills(creature: Creature): Skill[] {
-  return [creature.skillId, ...creature.swapSkillIds].map(skills.get)
-}
 
 export function subjectOf(creature: Creature, roster: Roster, withSwaps: boolean): Subject {
   const caught = roster.caught.get(creature.id)

@@ -158,3 +158,8 @@ export function suggest(
     }))
     .filter(({ count }) => count !== 0 || token?.kind === 'filter')
 }
+
+/** Builds the indexes that the first keystrokes would otherwise wait for. */
+export function prepareSuggestions(): void {
+  for (const key of CHOICE_KEYS) valuesOf(key).near('a', 'en')
+}

@@ -1,4 +1,4 @@
-import type { TypeId } from './game'
+import type { Opponent, TypeId } from './game'
 import type { Language } from './language'
 
 export interface Favourite {
@@ -42,7 +42,36 @@ export interface ListSort {
   desc: boolean
 }
 
+export const DEFAULT_SORT: ListSort = { column: 'no', desc: false }
+
 export interface Settings {
   language: Language
   listSort: ListSort
+}
+
+export interface SavedSearch {
+  id: string
+  name: string
+  /** In the search syntax. */
+  query: string
+  createdAt: string
+}
+
+/** Everything that an export holds. */
+export interface PlayerData extends Roster {
+  teams: ReadonlyMap<string, Team>
+  savedSearches: ReadonlyMap<string, SavedSearch>
+  /** Newest first. */
+  recentSearches: readonly string[]
+  settings: Settings
+}
+
+/** What this installation remembers for itself. */
+export interface AppMemory {
+  finderOpponent: Opponent | null
+  finderOnlyCaught: boolean
+  consentInviteDismissed: boolean
+  dataVersion: string | null
+  /** While the notice of a data update is due: how many records it cost. */
+  dataNotice: number | null
 }

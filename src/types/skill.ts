@@ -37,7 +37,9 @@ export type Mechanic =
 
 export type Role = Mechanic['kind']
 
-/** Percent chance on a match of 3, 4 and 5. */
+export const MATCH_SIZES = [3, 4, 5] as const
+
+/** Percent chance on a match of each size. */
 export type Rates = [number, number, number]
 
 export interface Skill {

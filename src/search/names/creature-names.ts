@@ -2,11 +2,11 @@ import memoize from 'lodash/memoize'
 import orderBy from 'lodash/orderBy'
 
 import { TYPES } from '../../data/type-chart'
-import { splitName } from '../../lib/names'
+import { nameIn, splitName } from '../../lib/names'
 import { lettersOf, wordsOf } from '../../lib/words'
 import type { Creature } from '../../types/creature'
 import type { TypeId } from '../../types/game'
-import type { Named } from '../../types/language'
+import type { Language, Named } from '../../types/language'
 import { createMatcher, type Matcher } from './matcher'
 import type { NameParts } from './name'
 
@@ -68,4 +68,19 @@ export function createCreatureMatcher(list: readonly Creature[]): Matcher<Creatu
     'desc',
   )
   return createMatcher(list, namesOfCreature, strongestFirst)
+}
+
+/** The name in the other language, when the text is in that one and not in the name shown. */
+export function otherNameFound(
+  creature: Creature,
+  text: string,
+  language: Language,
+): string | undefined {
+  const [first] = wordsOf(text)
+  const other = splitName(nameIn(creature, language === 'en' ? 'fr' : 'en')).species
+  const explains =
+    first &&
+    lettersOf(other).includes(first) &&
+    !lettersOf(nameIn(creature, language)).includes(first)
+  return explains ? other : undefined
 }

@@ -1,0 +1,95 @@
+import { creaturesByName } from '../exact-names'
+import { lettersOf } from '../words'
+import { wholeNumber, type Row } from './rows'
+import { lookUp } from './spelling'
+
+type Column = 'number' | 'level' | 'skillLevel' | 'name'
+
+export interface Layout {
+  columns: Partial<Record<Column, number>> & { number: number }
+  /** The place, among the rows, of the first that holds a creature. */
+  firstRow: number
+  header: Row | undefined
+}
+
+/** In order of preference, for a sheet that has two of a kind. */
+const HEADINGS: Record<Column, string[]> = {
+  // prettier-ignore
+  number: [
+    'number', 'numéro', 'list number', 'shuffle number', 'pokemon number', 'numéro du pokémon', 'no', 'n°', 'nº', 'num', 'nr',
+    'id',
+  ],
+  level: ['level', 'niveau', 'lvl', 'lv', 'niv'],
+  // prettier-ignore
+  skillLevel: [
+    'skill level', 'skill lvl', 'skill lv', 'sl', 'niveau de talent', 'niveau du talent', 'niveau talent', 'niv talent',
+    'niveau de compétence', 'niveau compétence', 'niveau de capacité',
+  ],
+  name: [
+    'name',
+    'nom',
+    'pokemon name',
+    'nom du pokémon',
+    'pokémon',
+    'créature',
+    'species',
+    'espèce',
+  ],
+}
+
+const COLUMNS = Object.keys(HEADINGS) as Column[]
+const BY_LETTERS = new Map(
+  COLUMNS.flatMap((column) =>
+    HEADINGS[column].map((heading, rank) => [lettersOf(heading), { column, rank }]),
+  ),
+)
+
+function headingsIn({ cells }: Row): Partial<Record<Column, number>> {
+  const found = cells.flatMap((cell, place) => {
+    const heading = cell.replace(/\(.*/, '').replace('#', 'id')
+    return lookUp(heading, BY_LETTERS)
+      .slice(0, 1)
+      .map((entry) => ({ ...entry, place }))
+  })
+  const preferredLast = found.sort((one, other) => other.rank - one.rank || other.place - one.place)
+  return Object.fromEntries(preferredLast.map(({ column, place }) => [column, place]))
+}
+
+function hasNumber({ cells }: Row): boolean {
+  return cells.some((cell) => wholeNumber(cell) !== undefined)
+}
+
+/** With no header the order is number, level, skill level, and a column of names can be anywhere. */
+function layoutByPosition(rows: Row[], firstRow: number): Layout {
+  const data = rows.slice(firstRow)
+  const firstPlace = (holds: (cell: string) => boolean): number =>
+    Math.min(...data.map(({ cells }) => cells.findIndex(holds)).filter((place) => place >= 0))
+  const start = firstPlace(Boolean)
+  const name = firstPlace((cell) => lookUp(cell, creaturesByName()).length > 0)
+  const [number = 0, level, skillLevel] = [0, 1, 2, 3]
+    .map((step) => start + step)
+    .filter((place) => place !== name)
+  return { firstRow, header: undefined, columns: { number, level, skillLevel, name } }
+}
+
+/** Finds the columns from the file's first rows. Undefined when none holds the numbers. */
+export function findLayout(rows: Row[]): Layout | undefined {
+  for (const [at, header] of rows.entries()) {
+    const { number, ...others } = hasNumber(header) ? {} : headingsIn(header)
+    if (number !== undefined) return { firstRow: at + 1, header, columns: { ...others, number } }
+  }
+
+  const firstRow = rows.findIndex(hasNumber)
+  if (firstRow < 0) return undefined
+  // A title is one cell. Anything more is a header, and it has named no number column.
+  const above = rows[firstRow - 1]
+  if (
+    above &&
+    (above.cells.filter(Boolean).length > 1 || Object.keys(headingsIn(above)).length > 0)
+  )
+    return undefined
+  const layout = layoutByPosition(rows, firstRow)
+  return rows.some(({ cells }) => wholeNumber(cells[layout.columns.number]) !== undefined)
+    ? layout
+    : undefined
+}
