@@ -66,7 +66,12 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommended],
-    rules: { eqeqeq: 'error', '@typescript-eslint/consistent-type-imports': 'error' },
+    rules: {
+      eqeqeq: 'error',
+      // French puts a no-break space before some marks.
+      'no-irregular-whitespace': ['error', { skipTemplates: true }],
+      '@typescript-eslint/consistent-type-imports': 'error',
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

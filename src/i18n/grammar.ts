@@ -11,6 +11,10 @@ export interface Grammar {
   allOf: (items: readonly string[]) => string
   /** "a, b or c". */
   anyOf: (items: readonly string[]) => string
+  /** For a table of nouns, the function that writes "3 rocks or blocks". */
+  counter: <Key extends string>(
+    nouns: Record<Key, [one: string, many: string]>,
+  ) => (value: number, keys: Key[]) => string
 }
 
 interface Rules {
@@ -41,6 +45,10 @@ function createGrammar(rules: Rules): Grammar {
     count: (value, one, many) => `${figure(value)} ${agree(value, one, many)}`,
     allOf: (items) => join(items, rules.and),
     anyOf: (items) => join(items, rules.or),
+    counter: (nouns) => (value, keys) => {
+      const words = keys.map((key) => agree(value, nouns[key][0], nouns[key][1]))
+      return `${figure(value)} ${join(words, rules.or)}`
+    },
   }
 }
 

@@ -1,3 +1,25 @@
 import type { finder as english } from '../en/finder'
 
-export const finder: typeof english = {}
+export const finder: typeof english = {
+  title: 'Contres',
+  modes: { type: 'Type', stage: 'Niveau' },
+  welcome: 'Qui affrontez-vous ?',
+  welcomeLine: 'Choisissez le type de l’adversaire pour savoir qui emmener.',
+  stageLine: 'Voyez aussi ses entraves, et qui les retire.',
+  opponentType: 'Type de l’adversaire',
+  weakTo: 'Craint',
+  clear: 'Retirer',
+  megaSlot: 'Place méga',
+  onlyCaught: 'Capturés seulement',
+  refine: 'Affiner',
+  groups: { 2: 'Super efficace (×2)', 1: 'Neutre (×1)' },
+  maxAttack: 'atq max',
+  level: (level) => `au niv. ${level}`,
+  atMax: (attack) => `max ${attack}`,
+  atLevel: (level, attack) => `Niv. ${level} · ${attack}`,
+  immune: 'Adversaire immunisé',
+  buildTeam: 'Équipe avec les 4 premiers',
+  noneCaught: 'Aucune de vos créatures capturées n’est forte ici.',
+  noneCaughtLine: 'Notez vos captures dans Créatures, ou importez-les dans Plus.',
+  showAll: 'Voir toutes les créatures',
+}

@@ -1,3 +1,0 @@
-import type { effects as english } from '../en/effects'
-
-export const effects: typeof english = {}
