@@ -1,0 +1,34 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
+import { useLayoutEffect, useRef } from 'react'
+import { Keyboard } from 'react-native'
+
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 12 }
+// Rows are replaced, never prepended, so following one would land in the middle of a new result.
+const FOLLOW_NO_ROW = { disabled: true }
+const DRAW_DISTANCE_PX = 120
+
+export interface ListProps<T> extends FlashListProps<T> {
+  /** The list returns to its top when this changes, and keeps its place otherwise. */
+  topKey?: string
+}
+
+export function List<T>({ topKey, ...rest }: ListProps<T>): React.JSX.Element {
+  const list = useRef<FlashListRef<T>>(null)
+  useLayoutEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({ offset: 0, animated: false })
+  }, [topKey])
+
+  return (
+    <FlashList
+      ref={list}
+      contentContainerStyle={CONTENT_STYLE}
+      drawDistance={DRAW_DISTANCE_PX}
+      maintainVisibleContentPosition={FOLLOW_NO_ROW}
+      keyboardShouldPersistTaps="handled"
+      // Only a finger closes the keyboard: the list also scrolls by itself while the player types.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      {...rest}
+    />
+  )
+}
