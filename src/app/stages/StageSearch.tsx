@@ -1,0 +1,22 @@
+import { SearchField } from '../../components/molecules/SearchField/SearchField'
+import { useDictionary } from '../../i18n/context'
+import { stageMatcher } from '../../search/names/matchers'
+
+interface Props {
+  value: string
+  onChangeText: (text: string) => void
+  autoFocus?: boolean
+}
+
+export function StageSearch(props: Props): React.JSX.Element {
+  const t = useDictionary()
+  return (
+    <SearchField
+      className="mx-4"
+      label={t.stages.search}
+      placeholder={t.stages.placeholder}
+      onFocus={() => setTimeout(stageMatcher)}
+      {...props}
+    />
+  )
+}
