@@ -25,6 +25,7 @@ import { useColours } from '../theme/theme'
 import type { StackRoutes, TabRoutes } from '../types/routes'
 import { Dock } from './Dock'
 import { linking } from './links'
+import { KEEPS_COVERED_SCREENS, sceneLayout } from './Scene'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 const Stack = createNativeStackNavigator<StackRoutes>()
@@ -35,6 +36,8 @@ function Tabs(): React.JSX.Element {
   return (
     <Tab.Navigator
       backBehavior="history"
+      detachInactiveScreens={!KEEPS_COVERED_SCREENS}
+      screenLayout={sceneLayout}
       tabBar={(props) => <Dock {...props} />}
       screenOptions={{ headerShown: false }}
     >
@@ -54,9 +57,13 @@ export function Navigator(): React.JSX.Element {
     [page],
   )
   const animation = useReducedMotion() ? 'none' : 'default'
+  const presentation = KEEPS_COVERED_SCREENS ? 'transparentModal' : 'card'
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenLayout={sceneLayout}
+        screenOptions={{ headerShown: false, animation, presentation }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AdvancedSearch" getComponent={() => AdvancedSearchScreen} />
         <Stack.Screen name="SkillPicker" getComponent={() => SkillPickerScreen} />

@@ -1,13 +1,6 @@
-const tap = (page, name, role = 'button') => page.getByRole(role, { name }).first().click()
-const type = (page, text) => page.getByRole('searchbox').fill(text)
+import { chooseFile, tap, type } from './actions'
+
 const openForm = (page, t) => tap(page, t.search.advanced)
-
-export async function chooseFile(page, button, file) {
-  const chooser = page.waitForEvent('filechooser')
-  await tap(page, button)
-  await (await chooser).setFiles(file)
-}
-
 const csv = (text) => ({ name: 'catches.csv', mimeType: 'text/csv', buffer: Buffer.from(text) })
 const FILTERED = '/creatures?q=vs:grass atk>=130'
 const TEAM = '/teams/edit?stage=main-300&members=charizard,,kyurem-white-kyurem,xerneas'

@@ -5,6 +5,7 @@ import { Rows } from '../../components/molecules/Rows/Rows'
 import { Section } from '../../components/molecules/Section/Section'
 import { useDictionary } from '../../i18n/context'
 import { describeAmounts } from '../../i18n/describe-skill'
+import { hasRates } from '../../lib/skill-rules'
 import { MATCH_SIZES, type Skill } from '../../types/skill'
 
 /** A figure is bold at the level where it grows. */

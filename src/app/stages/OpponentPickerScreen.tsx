@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react'
+import { useCallback, useState } from 'react'
 import { View } from 'react-native'
 
 import { Section } from '../../components/molecules/Section/Section'
@@ -22,7 +22,6 @@ export function OpponentPickerScreen({
   const { picking } = useStores()
   const { stagesOnly, counts } = route.params
   const [filters, setFilters] = useState<StageFilters>({ text: '' })
-  const listed = useDeferredValue(filters)
 
   const pick = useCallback(
     (opponent: Opponent) => {
@@ -60,10 +59,10 @@ export function OpponentPickerScreen({
         />
       </View>
       <StageList
-        filters={listed}
+        filters={filters}
         setFilters={setFilters}
         onOpen={pickStage}
-        header={stagesOnly || listed.text ? undefined : types}
+        header={stagesOnly || filters.text ? undefined : types}
       />
     </Page>
   )

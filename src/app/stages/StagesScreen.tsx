@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react'
+import { useState } from 'react'
 import { View } from 'react-native'
 
 import { Chip } from '../../components/molecules/Chip/Chip'
@@ -20,7 +20,6 @@ export function StagesScreen(): React.JSX.Element {
   const language = useLanguage()
   const open = useOpen()
   const [filters, setFilters] = useState<StageFilters>({ text: '' })
-  const listed = useDeferredValue(filters)
   const [isPickingArea, setPickingArea] = useState(false)
   const areaLabel = (area?: string): string => (area ? areaName(area, language) : t.stages.allAreas)
 
@@ -62,7 +61,7 @@ export function StagesScreen(): React.JSX.Element {
           />
         </View>
       </View>
-      <StageList filters={listed} setFilters={setFilters} onOpen={open.stage} />
+      <StageList filters={filters} setFilters={setFilters} onOpen={open.stage} />
       {isPickingArea && (
         <Sheet title={t.stages.area} onClose={() => setPickingArea(false)}>
           <ChipRow role="radiogroup" aria-label={t.stages.area} className="px-3">

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 
 import { Button } from '../../components/atoms/Button/Button'
 import { Empty } from '../../components/molecules/Empty/Empty'
@@ -27,7 +27,7 @@ export function TeamsScreen(): React.JSX.Element {
   const lastSave = teams[0]?.updatedAt ?? ''
   if (lastSave > search.lastSave) setSearch({ text: '', lastSave })
 
-  const text = useDeferredValue(search.text)
+  const { text } = search
   const find = useMemo(() => createTeamSearch(teams, language), [teams, language])
   const found = useMemo(() => find(text), [find, text])
   const renderTeam = useCallback(

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useRef, useState } from 'react'
+import { memo, useRef, useState } from 'react'
 import { View } from 'react-native'
 
 import { IconButton } from '../../components/atoms/IconButton/IconButton'
@@ -25,7 +25,6 @@ export const SearchBox = memo(function SearchBox({ scope }: { scope: QueryScope 
   const [afterCaret, setAfterCaret] = useState(0)
   // Not tied to blur: a strip that left on blur would move the rows under a finger already on its way.
   const [isEditing, setEditing] = useState(false)
-  const suggestingFor = useDeferredValue(input)
   const isFiltered = input.settled.terms.length > 0
 
   function finish(next: SearchInput): void {
@@ -77,12 +76,8 @@ export const SearchBox = memo(function SearchBox({ scope }: { scope: QueryScope 
       </View>
       {isEditing && (
         <View className="min-h-12 pt-1">
-          {suggestingFor.text.trim() ? (
-            <Suggestions
-              input={suggestingFor}
-              caret={suggestingFor.text.length - afterCaret}
-              onPick={keepTyping}
-            />
+          {input.text.trim() ? (
+            <Suggestions input={input} caret={input.text.length - afterCaret} onPick={keepTyping} />
           ) : (
             <PastSearches onPick={finish} />
           )}

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo } from 'react'
+import { useCallback, useMemo } from 'react'
 import { useStore } from 'zustand'
 
 import { useLanguage } from '../../i18n/context'
@@ -35,14 +35,12 @@ export function useSearchContext(reads: readonly Source[] = ALL_SOURCES): Search
 }
 
 export interface LiveSearch extends SearchResult {
-  /** The input that these results are for. It can trail the box by a keystroke. */
   input: SearchInput
   setInput: (input: SearchInput) => void
 }
 
 export function useSearch(name: InputName, ordering?: Ordering): LiveSearch {
-  const [typed, setInput] = useInput(name)
-  const input = useDeferredValue(typed)
+  const [input, setInput] = useInput(name)
   const reads = useMemo(() => {
     const { query } = readInput(input)
     const column = (query.sort ?? ordering?.sort)?.column

@@ -1,5 +1,5 @@
 import orderBy from 'lodash/orderBy'
-import { useDeferredValue, useMemo } from 'react'
+import { useMemo } from 'react'
 
 import type { Group } from '../../components/organisms/GroupedList/GroupedList'
 import { skills } from '../../data/skills'
@@ -11,7 +11,7 @@ import type { Role, Skill } from '../../types/skill'
 /** Skills by role: alphabetical or, with a search, best fit first. */
 export function useSkillGroups(typed: string, onlyRole?: Role): Group<Skill>[] {
   const language = useLanguage()
-  const text = useDeferredValue(typed.trim())
+  const text = typed.trim()
   return useMemo(() => {
     const found = text ? skillMatcher().find(text, language) : orderBy(skills.all, 'name')
     const roles = text ? [...new Set(found.map(({ mechanic }) => mechanic.kind))] : ROLES

@@ -59,13 +59,33 @@ function hasNumber({ cells }: Row): boolean {
   return cells.some((cell) => wholeNumber(cell) !== undefined)
 }
 
+function isName(cell: string): boolean {
+  return lookUp(cell, creaturesByName()).length > 0
+}
+
+function opensWithCreature({ cells }: Row): boolean {
+  const first = cells.find(Boolean) ?? ''
+  return wholeNumber(first) !== undefined || isName(first)
+}
+
+/** Unlike a title, a header names a level or is as wide as its data. Over one column, its word must tell. */
+function isHeaderOf(above: Row, data: Row): boolean {
+  const { level, skillLevel } = headingsIn(above)
+  if ((level ?? skillLevel) !== undefined) return true
+  const width = above.cells.filter(Boolean).length
+  return (
+    width >= data.cells.filter(Boolean).length &&
+    (width > 1 || /national|dex/i.test(above.cells.join()))
+  )
+}
+
 /** With no header the order is number, level, skill level, and a column of names can be anywhere. */
 function layoutByPosition(rows: Row[], firstRow: number): Layout {
   const data = rows.slice(firstRow)
   const firstPlace = (holds: (cell: string) => boolean): number =>
     Math.min(...data.map(({ cells }) => cells.findIndex(holds)).filter((place) => place >= 0))
   const start = firstPlace(Boolean)
-  const name = firstPlace((cell) => lookUp(cell, creaturesByName()).length > 0)
+  const name = firstPlace(isName)
   const [number = 0, level, skillLevel] = [0, 1, 2, 3]
     .map((step) => start + step)
     .filter((place) => place !== name)
@@ -79,15 +99,9 @@ export function findLayout(rows: Row[]): Layout | undefined {
     if (number !== undefined) return { firstRow: at + 1, header, columns: { ...others, number } }
   }
 
-  const firstRow = rows.findIndex(hasNumber)
-  if (firstRow < 0) return undefined
-  // A title is one cell. Anything more is a header, and it has named no number column.
+  const firstRow = rows.findIndex(opensWithCreature)
   const above = rows[firstRow - 1]
-  if (
-    above &&
-    (above.cells.filter(Boolean).length > 1 || Object.keys(headingsIn(above)).length > 0)
-  )
-    return undefined
+  if (firstRow < 0 || (above && isHeaderOf(above, rows[firstRow]!))) return undefined
   const layout = layoutByPosition(rows, firstRow)
   return rows.some(({ cells }) => wholeNumber(cells[layout.columns.number]) !== undefined)
     ? layout

@@ -16,7 +16,8 @@ export function readSheet(file: string): Sheet {
   const text = file.replace(/\r\n?/g, '\n').replace(/^\ufeff?("?sep=."?[,;\t]*(?=\n|$))?/i, '')
   if (!/[^\s,;]/.test(text)) throw new UnreadableFile('empty')
 
-  // The right delimiter is the one under which the sample has a header and the most numbers.
+  // The right delimiter is the one under which the sample has the most headings, and then the
+  // largest share of numbers.
   const samples = DELIMITERS.map((delimiter) => ({
     delimiter,
     rows: splitRows(text, delimiter, SAMPLE_ROWS),
@@ -24,11 +25,10 @@ export function readSheet(file: string): Sheet {
   const readings = samples.flatMap(({ delimiter, rows }) => {
     const layout = rows && findLayout(rows)
     if (!layout) return []
-    const numbered = rows.filter(
-      ({ cells }) => wholeNumber(cells[layout.columns.number]) !== undefined,
-    )
+    const cells = rows.slice(layout.firstRow).flatMap((row) => row.cells.filter(Boolean))
+    const numbers = cells.filter((cell) => wholeNumber(cell) !== undefined)
     const headings = layout.header ? Object.keys(layout.columns).length : 0
-    return { delimiter, layout, score: headings * SAMPLE_ROWS + numbered.length }
+    return { delimiter, layout, score: headings + numbers.length / (cells.length + 1) }
   })
   const best = maxBy(readings, ({ score }) => score)
   if (!best)

@@ -1,11 +1,24 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
+import {
+  FlashList,
+  useFlashListContext,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list'
 import { useLayoutEffect, useRef } from 'react'
-import { Keyboard } from 'react-native'
+import { Keyboard, View, type ViewProps } from 'react-native'
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 12 }
 // Rows are replaced, never prepended, so following one would land in the middle of a new result.
 const FOLLOW_NO_ROW = { disabled: true }
 const DRAW_DISTANCE_PX = 120
+
+/** A row's layout event can arrive after the list has shrunk past it, and FlashList would throw on it. */
+function RowHolder({ index, onLayout, ...rest }: ViewProps & { index: number }): React.JSX.Element {
+  const list = useFlashListContext()
+  return (
+    <View {...rest} onLayout={(event) => list?.getRef()?.getLayout(index) && onLayout?.(event)} />
+  )
+}
 
 export interface ListProps<T> extends FlashListProps<T> {
   /** The list returns to its top when this changes, and keeps its place otherwise. */
@@ -22,6 +35,7 @@ export function List<T>({ topKey, ...rest }: ListProps<T>): React.JSX.Element {
   return (
     <FlashList
       ref={list}
+      CellRendererComponent={RowHolder}
       contentContainerStyle={CONTENT_STYLE}
       drawDistance={DRAW_DISTANCE_PX}
       maintainVisibleContentPosition={FOLLOW_NO_ROW}
