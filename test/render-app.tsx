@@ -4,13 +4,17 @@ import { Linking } from 'react-native'
 import { App } from '../src/App'
 import { createServices } from './services'
 
-export const settle = (ms = 200) => act(() => jest.advanceTimersByTimeAsync(ms))
+/** In rounds, because a render sets the timers of the next only once `act` has ended. */
+export async function settle() {
+  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(100))
+}
 
 /** Starts the whole app, under fake timers, optionally from a link. */
 export async function renderApp(link = undefined, services = createServices()) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link ? `riposte://${link}` : null)
   render(<App services={services} />)
-  for (let round = 0; round < 3; round++) await settle()
+  await settle()
+  await settle()
   return {
     services,
     restart(nextLink = undefined) {

@@ -52,7 +52,10 @@ function convert(folder: string): Record<string, string> {
     'stage-details.json': tableText(
       read('stages.json', z.looseObject({ id: z.string(), hasDetail: z.boolean() }))
         .filter((stage) => stage.hasDetail)
-        .map((stage) => [stage.id, validate(stageDetailSchema, stage, `Stage ${stage.id}`)]),
+        .map((stage) => [
+          stage.id,
+          JSON.stringify(validate(stageDetailSchema, stage, `Stage ${stage.id}`)),
+        ]),
     ),
   }
 }

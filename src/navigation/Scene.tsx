@@ -11,7 +11,11 @@ export const KEEPS_COVERED_SCREENS = Platform.OS === 'web'
 
 function Scene({ children }: PropsWithChildren): React.JSX.Element {
   const isCovered = !useIsFocused() && KEEPS_COVERED_SCREENS
-  return <View className={isCovered ? 'flex-1 web:invisible' : 'flex-1'}>{children}</View>
+  return (
+    <View className={isCovered ? 'flex-1 web:[content-visibility:hidden]' : 'flex-1'}>
+      {children}
+    </View>
+  )
 }
 
 export function sceneLayout({ children }: PropsWithChildren): React.JSX.Element {

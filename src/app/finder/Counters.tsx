@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { Button } from '../../components/atoms/Button/Button'
 import { GroupedList, type Group } from '../../components/organisms/GroupedList/GroupedList'
+import { useAfterPaint } from '../../components/use-after-paint'
 import { PowerRow } from '../../features/roster/PowerRow'
 import { useOpen } from '../../features/routes/use-open'
 import { TeamLinks } from '../../features/teams/TeamLinks'
@@ -22,6 +23,7 @@ export const Counters = memo(function Counters(props: OpponentProps) {
   const { opponent } = props
   const teams = useTeams()
   const search = useCounters(opponent.type)
+  const stripOpponent = useAfterPaint(opponent, opponent)
   const swapQuery = search.query.withSwaps ? search.query : undefined
 
   const groups = useMemo(
@@ -55,7 +57,7 @@ export const Counters = memo(function Counters(props: OpponentProps) {
           <View className="gap-2 pb-2">
             <OpponentCard {...props} search={search} />
             <TeamLinks teams={teamsAgainst(teams, opponent)} />
-            <MegaStrip opponent={opponent} />
+            <MegaStrip opponent={stripOpponent} />
             <FinderControls search={search} />
           </View>
         }

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react'
+import { memo, useCallback, useMemo, type ReactElement } from 'react'
 
 import { Button } from '../../components/atoms/Button/Button'
 import { Empty } from '../../components/molecules/Empty/Empty'
@@ -19,10 +19,14 @@ export const StageList = memo(function StageList({ filters, setFilters, onOpen, 
   const t = useDictionary()
   const language = useLanguage()
   const groups = useMemo(() => stageGroups(filters, language), [filters, language])
+  const renderRow = useCallback(
+    (stage: Stage) => <StageRow stage={stage} onOpen={onOpen} />,
+    [onOpen],
+  )
   return (
     <GroupedList
       groups={groups}
-      renderRow={(stage) => <StageRow stage={stage} onOpen={onOpen} />}
+      renderRow={renderRow}
       topKey={JSON.stringify(filters)}
       ListHeaderComponent={header}
       ListEmptyComponent={

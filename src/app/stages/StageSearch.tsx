@@ -1,6 +1,5 @@
 import { SearchField } from '../../components/molecules/SearchField/SearchField'
 import { useDictionary } from '../../i18n/context'
-import { stageMatcher } from '../../search/names/matchers'
 
 interface Props {
   value: string
@@ -15,7 +14,7 @@ export function StageSearch(props: Props): React.JSX.Element {
       className="mx-4"
       label={t.stages.search}
       placeholder={t.stages.placeholder}
-      onFocus={() => setTimeout(stageMatcher)}
+
       {...props}
     />
   )

@@ -1,9 +1,10 @@
-import { memo, useRef, useState } from 'react'
+import { memo, useCallback, useRef, useState } from 'react'
 import { View } from 'react-native'
 
 import { IconButton } from '../../components/atoms/IconButton/IconButton'
 import type { TextInputHandle } from '../../components/atoms/Text/Text'
 import { SearchField } from '../../components/molecules/SearchField/SearchField'
+import { useAfterPaint } from '../../components/use-after-paint'
 import { useDictionary } from '../../i18n/context'
 import { settle, type SearchInput } from '../../search/input'
 import { prepareSuggestions } from '../../search/suggest'
@@ -25,6 +26,7 @@ export const SearchBox = memo(function SearchBox({ scope }: { scope: QueryScope 
   const [afterCaret, setAfterCaret] = useState(0)
   // Not tied to blur: a strip that left on blur would move the rows under a finger already on its way.
   const [isEditing, setEditing] = useState(false)
+  const suggestingFor = useAfterPaint(input, input)
   const isFiltered = input.settled.terms.length > 0
 
   function finish(next: SearchInput): void {
@@ -34,11 +36,14 @@ export const SearchBox = memo(function SearchBox({ scope }: { scope: QueryScope 
     field.current?.blur()
   }
 
-  function keepTyping(next: SearchInput): void {
-    setInput(next)
-    setAfterCaret(0)
-    field.current?.focus()
-  }
+  const keepTyping = useCallback(
+    (next: SearchInput) => {
+      setInput(next)
+      setAfterCaret(0)
+      field.current?.focus()
+    },
+    [setInput],
+  )
 
   return (
     <View className="px-4 pb-1">
@@ -76,8 +81,12 @@ export const SearchBox = memo(function SearchBox({ scope }: { scope: QueryScope 
       </View>
       {isEditing && (
         <View className="min-h-12 pt-1">
-          {input.text.trim() ? (
-            <Suggestions input={input} caret={input.text.length - afterCaret} onPick={keepTyping} />
+          {suggestingFor.text.trim() ? (
+            <Suggestions
+              input={suggestingFor}
+              caret={suggestingFor.text.length - afterCaret}
+              onPick={keepTyping}
+            />
           ) : (
             <PastSearches onPick={finish} />
           )}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 
 import { Chip } from '../../components/molecules/Chip/Chip'
 import { ChipStrip } from '../../components/molecules/ChipRow/ChipRow'
@@ -13,7 +13,7 @@ interface Props {
   onPick: (next: SearchInput) => void
 }
 
-export function Suggestions({ input, caret, onPick }: Props): React.JSX.Element {
+export const Suggestions = memo(function Suggestions({ input, caret, onPick }: Props) {
   const context = useSearchContext()
   const suggestions = useMemo(() => suggest(input, caret, context), [input, caret, context])
   if (suggestions.length === 0) return <SearchTip />
@@ -31,4 +31,4 @@ export function Suggestions({ input, caret, onPick }: Props): React.JSX.Element 
       ))}
     </ChipStrip>
   )
-}
+})

@@ -18,15 +18,18 @@ const namesOfArea = memoize((area: string): NameParts[] =>
   [...new Set([area, areaName(area, 'fr')])].map((name) => ({ core: [], extras: wordsOf(name) })),
 )
 
+function numberOfStage({ kind, number }: Stage): NameParts[] {
+  if (kind === 'main') return [{ core: [String(number)], hints: STAGE_WORDS }]
+  return kind === 'expert'
+    ? [{ core: ['ex', String(number)], hints: ['expert', ...STAGE_WORDS] }]
+    : []
+}
+
 function namesOfStage(stage: Stage): NameParts[] {
   const areaNames = namesOfArea(stage.area)
-  const number = String(stage.number)
-  const hints = stage.kind === 'main' ? [number] : areaNames.flatMap((name) => name.extras ?? [])
-  const names = spellingsOf(foeOf(stage), hints, false)
-  if (stage.kind === 'main') names.push({ core: [number], hints: STAGE_WORDS })
-  if (stage.kind === 'expert')
-    names.push({ core: ['ex', number], hints: ['expert', ...STAGE_WORDS] })
-  return names.concat(areaNames)
+  const hints = areaNames.flatMap((name) => name.extras ?? [])
+  if (stage.kind === 'main') hints.push(String(stage.number))
+  return spellingsOf(foeOf(stage), hints, false).concat(areaNames)
 }
 
 // Each index is built at its first use, so that none of them delays the launch.
@@ -37,9 +40,13 @@ export const skillMatcher = once(() =>
   createMatcher(skills.all, (skill) => [{ core: wordsOf(skill.name) }]),
 )
 
-export const stageMatcher = once(() => createMatcher(stages.all, namesOfStage))
+const stagesByNumber = once(() => createMatcher(stages.all, numberOfStage))
+const stagesByName = once(() => createMatcher(stages.all, namesOfStage))
 
 /** Stages by number (`300`, `037`, `ex3`), opponent or area, best first. */
 export function findStages(text: string, language: Language): Stage[] {
-  return stageMatcher().find(text.replace(/(^|\D)0+(?=\d)/g, '$1'), language)
+  const numbered = /\d/.test(text)
+    ? stagesByNumber().find(text.replace(/(^|\D)0+(?=\d)/g, '$1'), language)
+    : []
+  return numbered.length > 0 ? numbered : stagesByName().find(text, language)
 }

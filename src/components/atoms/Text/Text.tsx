@@ -77,7 +77,7 @@ export function TextInput({
       placeholderTextColor={colours.quiet}
       cursorColor={colours.accent}
       // No line height: on iOS it pushes the text of a one-line field off centre.
-      className={`min-w-0 text-[16px] text-ink web:outline-none web:placeholder:text-quiet ${WEIGHTS[weight]} ${className}`}
+      className={`min-w-0 text-[16px] text-ink web:outline-none ${WEIGHTS[weight]} ${className}`}
       {...rest}
     />
   )

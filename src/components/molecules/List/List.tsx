@@ -4,8 +4,10 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list'
-import { useLayoutEffect, useRef } from 'react'
+import { useLayoutEffect, useMemo, useRef } from 'react'
 import { Keyboard, View, type ViewProps } from 'react-native'
+
+import { useAfterPaint } from '../../use-after-paint'
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 12 }
 // Rows are replaced, never prepended, so following one would land in the middle of a new result.
@@ -25,7 +27,17 @@ export interface ListProps<T> extends FlashListProps<T> {
   topKey?: string
 }
 
-export function List<T>({ topKey, ...rest }: ListProps<T>): React.JSX.Element {
+export function List<T>({
+  topKey,
+  data,
+  renderItem,
+  ListEmptyComponent,
+  ...rest
+}: ListProps<T>): React.JSX.Element {
+  const rows = useAfterPaint(
+    useMemo(() => ({ data, renderItem }), [data, renderItem]),
+    { data: [], renderItem },
+  )
   const list = useRef<FlashListRef<T>>(null)
   useLayoutEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset())
@@ -35,6 +47,8 @@ export function List<T>({ topKey, ...rest }: ListProps<T>): React.JSX.Element {
   return (
     <FlashList
       ref={list}
+      {...rows}
+      ListEmptyComponent={data?.length ? null : ListEmptyComponent}
       CellRendererComponent={RowHolder}
       contentContainerStyle={CONTENT_STYLE}
       drawDistance={DRAW_DISTANCE_PX}
