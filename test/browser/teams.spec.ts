@@ -1,5 +1,5 @@
 import { samplePlayer } from '../../dev/sample-player'
-import { parts, rowTexts, seed, shown, stored, swipeLeft, tap, type } from './actions'
+import { parts, rowTexts, seed, stored, swipeLeft, tap, type } from './actions'
 import { expect, test } from './fixtures'
 
 test('a team from the Finder takes two taps, and shows wherever it is needed', async ({ page }) => {
