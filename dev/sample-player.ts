@@ -1,6 +1,6 @@
 import { creatures } from '../src/data/creatures'
 import { stages } from '../src/data/stages'
-import { strongestFirst } from '../src/lib/counters'
+import { sortByPower } from '../src/lib/counters'
 import { opponentName, stageOpponent } from '../src/lib/opponent'
 import { slotsFromTop } from '../src/lib/team'
 import { fitName } from '../src/lib/titles'
@@ -32,7 +32,7 @@ export function samplePlayer(catchEvery: number, teamCount: number): Record<stri
       name: at % 2 ? fitName(opponentName(opponent, 'en')) : `S rank run ${at / 2 + 1}`,
       opponentType: opponent.type,
       stageId: opponent.stageId,
-      slots: slotsFromTop(strongestFirst(owned, new Map(), opponent.type).slice(at % 20)),
+      slots: slotsFromTop(sortByPower(owned, new Map(), opponent.type).slice(at % 20)),
       note: '',
       createdAt: hoursAgo(at * 30),
       updatedAt: hoursAgo(at * 30),

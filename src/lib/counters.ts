@@ -12,15 +12,15 @@ export interface CounterGroup {
   creatures: Creature[]
 }
 
-/** By effective power. `pool` is in list order, which ties keep: number, then form. */
-export function strongestFirst(
-  pool: readonly Creature[],
+/** Sorts by descending effective power. The sort is stable, so ties keep the order of `creatures`. */
+export function sortByPower(
+  creatures: readonly Creature[],
   caught: Roster['caught'],
-  foe: TypeId,
+  opponentType?: TypeId,
 ): Creature[] {
   return orderBy(
-    pool,
-    (creature) => effectivePower(creature, caught.get(creature.id)?.level, foe),
+    creatures,
+    (creature) => effectivePower(creature, caught.get(creature.id)?.level, opponentType),
     'desc',
   )
 }
@@ -34,6 +34,6 @@ export function counterGroups(
   const groups = groupBy(pool, (creature) => multiplierOf(creature.type, foe))
   return ([2, 1] as const).flatMap((multiplier) => {
     const group = groups[multiplier]
-    return group ? { multiplier, creatures: strongestFirst(group, caught, foe) } : []
+    return group ? { multiplier, creatures: sortByPower(group, caught, foe) } : []
   })
 }

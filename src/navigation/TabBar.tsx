@@ -6,6 +6,7 @@ import { Icon } from '../components/atoms/Icon/Icon'
 import { Text } from '../components/atoms/Text/Text'
 import { Touch } from '../components/atoms/Touch/Touch'
 import { useDictionary } from '../i18n/context'
+import { useIsCompact } from '../theme/theme'
 import type { TabRoutes } from '../types/routes'
 
 const SIDE_MARGINS_PX = 28
@@ -16,6 +17,7 @@ const SLIDE_MS = 240
 
 export function TabBar({ state, navigation }: BottomTabBarProps): React.JSX.Element {
   const t = useDictionary()
+  const isCompact = useIsCompact()
   const width = Math.min(useWindowDimensions().width - SIDE_MARGINS_PX, MAX_WIDTH_PX)
   const tabWidth = (width - RIM_PX) / state.routes.length
   const offset = state.index * tabWidth
@@ -51,7 +53,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): React.JSX.Elem
               className="h-[58px] flex-1 items-center justify-center gap-0.5"
             >
               <Icon name={tab} size={22} tone={tone} />
-              <Text size={12} weight="medium" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                size={12}
+                weight="medium"
+                tone={tone}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                className={isCompact ? 'tracking-[-0.5px]' : ''}
+              >
                 {t[tab].title}
               </Text>
             </Touch>

@@ -1,4 +1,5 @@
-import { parts, rowTexts, shown, stored, tap, type } from './actions'
+import { samplePlayer } from '../../dev/sample-player'
+import { parts, rowTexts, seed, shown, stored, tap, type } from './actions'
 import { expect, test } from './fixtures'
 
 test('the counters for stage 300 are three taps away, and the Finder reopens on them', async ({
@@ -108,3 +109,11 @@ for (const link of [
     await expect(page.getByRole('tab')).toHaveCount(5)
   })
 }
+
+test('a skill lists its holders by the attack that each row displays', async ({ page }) => {
+  await seed(page, samplePlayer(1, 0))
+  await page.goto('/skills/unity-power')
+  const readAttacks = async () =>
+    (await rowTexts(page, 'power-row')).map((text) => Number(/(\d+) at Lv/.exec(text)[1]))
+  await expect.poll(readAttacks).toEqual([124, 116, 105, 98, 95, 82])
+})

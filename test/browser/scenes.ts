@@ -1,4 +1,6 @@
-import { chooseFile, tap, type } from './actions'
+import { waitForStableDom } from '../../scripts/browser/wait-for-stable-dom'
+import { DICTIONARIES } from '../../src/i18n/dictionaries'
+import { chooseFile, seed, tap, type } from './actions'
 
 const openForm = (page, t) => tap(page, t.search.advanced)
 const csv = (text) => ({ name: 'catches.csv', mimeType: 'text/csv', buffer: Buffer.from(text) })
@@ -124,4 +126,13 @@ export const SCENES = {
     act: (page, t) => chooseFile(page, t.more.importCsv, csv('name\nMew')),
   },
   'not found': { path: '/creatures/missing' },
+}
+
+/** Loads `scene` with `storageEntries` in storage, and waits for its deferred rows to render. */
+export async function openScene(page, scene, language, storageEntries) {
+  await seed(page, { ...storageEntries, ...scene.stored })
+  await page.goto(scene.path)
+  await page.getByRole('button').first().waitFor()
+  await scene.act?.(page, DICTIONARIES[language])
+  await waitForStableDom(page)
 }

@@ -45,7 +45,7 @@ export function RangeSteppers({
   }
 
   return (
-    <View className="flex-row items-center justify-between">
+    <View className="flex-row items-center justify-between gap-2">
       <Stepper
         label={t.search.lowest(label)}
         value={min}

@@ -1,4 +1,3 @@
-import orderBy from 'lodash/orderBy'
 import { View } from 'react-native'
 
 import { Tag } from '../../components/atoms/Tag/Tag'
@@ -14,18 +13,15 @@ import { skills } from '../../data/skills'
 import { ROLE_LABELS } from '../../data/terms'
 import { PowerRow } from '../../features/roster/PowerRow'
 import { useOpen } from '../../features/routes/use-open'
+import { useDocument, whole } from '../../features/stores/context'
 import { useDictionary, useLanguage } from '../../i18n/context'
 import { describeSkill } from '../../i18n/describe-skill'
+import { sortByPower } from '../../lib/counters'
 import { hasRates, isImmuneTo } from '../../lib/skill-rules'
-import type { Creature } from '../../types/creature'
 import { TYPE_IDS } from '../../types/game'
 import type { StackProps } from '../../types/routes'
 import { NotFoundScreen } from '../fallbacks/NotFoundScreen'
 import { SkillLevels } from './SkillLevels'
-
-function holders(holds: (creature: Creature) => boolean): Creature[] {
-  return orderBy(creatures.all.filter(holds), 'maxAttack', 'desc')
-}
 
 export function SkillDetailScreen({
   route,
@@ -34,19 +30,19 @@ export function SkillDetailScreen({
   const t = useDictionary()
   const language = useLanguage()
   const open = useOpen()
+  const caught = useDocument('caught', whole)
   const skill = skills.find(route.params.id)
   if (!skill) return <NotFoundScreen />
 
   const immune = TYPE_IDS.filter((type) => isImmuneTo(skill, type))
+  const ownHolders = creatures.all.filter(({ skillId }) => skillId === skill.id)
+  const swapHolders = creatures.all.filter(({ swapSkillIds }) => swapSkillIds.includes(skill.id))
   return (
     <Page title={skill.name} onBack={() => navigation.goBack()}>
       <GroupedList
         groups={[
-          { title: t.guide.ownHolders, items: holders(({ skillId }) => skillId === skill.id) },
-          {
-            title: t.guide.swapHolders,
-            items: holders(({ swapSkillIds }) => swapSkillIds.includes(skill.id)),
-          },
+          { title: t.guide.ownHolders, items: sortByPower(ownHolders, caught) },
+          { title: t.guide.swapHolders, items: sortByPower(swapHolders, caught) },
         ]}
         renderRow={(creature) => <PowerRow creature={creature} onOpen={open.creature} />}
         ListHeaderComponent={

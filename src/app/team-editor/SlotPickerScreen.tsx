@@ -13,7 +13,7 @@ import { useSearch } from '../../features/queries/use-search'
 import { PowerRow } from '../../features/roster/PowerRow'
 import { useDocument, useStores, whole } from '../../features/stores/context'
 import { useDictionary, useLanguage } from '../../i18n/context'
-import { strongestFirst } from '../../lib/counters'
+import { sortByPower } from '../../lib/counters'
 import { opponentName } from '../../lib/opponent'
 import { settle } from '../../search/input'
 import { print } from '../../search/syntax/print'
@@ -41,7 +41,7 @@ export function SlotPickerScreen({
       foe
         ? {
             title: t.teams.against(opponentName(foe, language)),
-            items: strongestFirst(creatures, caught, foe.type),
+            items: sortByPower(creatures, caught, foe.type),
           }
         : { items: creatures },
     ],

@@ -72,23 +72,20 @@ export function SlotRow({ slot, member, opponent, onChoose, onMenu }: Props): Re
   }
   return (
     <View testID="slot">
-      <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1 px-3 pt-2.5">
+      <View className="-mb-2 min-h-11 flex-row flex-wrap content-center items-center gap-x-1.5 gap-y-1 py-2 pl-3 pr-11">
         <Text size={12} weight="medium" tone="quiet">
           {title}
         </Text>
         <MemberTags slot={slot} member={member} opponent={opponent} />
       </View>
-      <View className="flex-row items-center">
-        <View className="-mr-3 flex-1">
-          <PowerRow creature={member} opponent={opponent} onOpen={onChoose} />
-        </View>
-        <IconButton
-          icon="more"
-          tone="quiet"
-          label={t.teams.actionsFor(nameIn(member, language))}
-          onPress={() => onMenu(member)}
-        />
-      </View>
+      <PowerRow creature={member} opponent={opponent} onOpen={onChoose} />
+      <IconButton
+        icon="more"
+        tone="quiet"
+        label={t.teams.actionsFor(nameIn(member, language))}
+        className="absolute right-0 top-0"
+        onPress={() => onMenu(member)}
+      />
     </View>
   )
 }

@@ -7,6 +7,7 @@ import { Text } from '../../components/atoms/Text/Text'
 import { Touch } from '../../components/atoms/Touch/Touch'
 import { TypeDisc } from '../../components/atoms/TypeDisc/TypeDisc'
 import { creatures } from '../../data/creatures'
+import { TYPES } from '../../data/type-chart'
 import { useDictionary, useLanguage } from '../../i18n/context'
 import { nameIn, splitName } from '../../lib/names'
 import { opponentName } from '../../lib/opponent'
@@ -23,6 +24,14 @@ export function TeamCard({ team, onOpen, onMenu }: Props): React.JSX.Element {
   const t = useDictionary()
   const language = useLanguage()
   const opponent = opponentOf(team)
+
+  /** Returns the type alone when `team.name` already contains the opponent's name. */
+  function getOpponentLabel(): string {
+    if (!opponent) return t.teams.noOpponent
+    const fullName = opponentName(opponent, language)
+    return team.name.includes(fullName) ? nameIn(TYPES[opponent.type], language) : fullName
+  }
+
   return (
     <Card testID="team-row">
       <Touch className="gap-1 p-3" onPress={onOpen}>
@@ -32,7 +41,7 @@ export function TeamCard({ team, onOpen, onMenu }: Props): React.JSX.Element {
         <View className="flex-row items-center gap-1.5">
           {opponent && <TypeDisc type={opponent.type} size={20} />}
           <Text size={12} weight="medium" tone="quiet" className="flex-1">
-            {opponent ? opponentName(opponent, language) : t.teams.noOpponent}
+            {getOpponentLabel()}
           </Text>
           <Text size={12} tone="quiet">
             {t.common.date(team.updatedAt)}

@@ -7,8 +7,9 @@ const { allOf, count } = GRAMMAR.en
 export const more = {
   title: 'More',
   collection: 'Your collection',
-  progress: (caught: number, total: number, favourites: number, teams: number) =>
-    `${caught} of ${total} caught · ${count(favourites, 'favourite')} · ${count(teams, 'team')}`,
+  formatCaughtCount: (caughtCount: number, total: number) => `${caughtCount} of ${total} caught`,
+  formatFavouriteCount: (favouriteCount: number) => count(favouriteCount, 'favourite'),
+  formatTeamCount: (teamCount: number) => count(teamCount, 'team'),
   skillsLine: (total: number) => `All ${total}, with their effects, rates and holders`,
   language: 'Language',
 

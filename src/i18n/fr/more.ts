@@ -7,8 +7,9 @@ const { allOf, count } = GRAMMAR.fr
 export const more: typeof english = {
   title: 'Plus',
   collection: 'Votre collection',
-  progress: (caught, total, favourites, teams) =>
-    `${count(caught, 'capture')} sur ${total} · ${count(favourites, 'favori')} · ${count(teams, 'équipe')}`,
+  formatCaughtCount: (caughtCount, total) => `${count(caughtCount, 'capture')} sur ${total}`,
+  formatFavouriteCount: (favouriteCount) => count(favouriteCount, 'favori'),
+  formatTeamCount: (teamCount) => count(teamCount, 'équipe'),
   skillsLine: (total) => `Les ${total}, avec leurs effets, taux et porteurs`,
   language: 'Langue',
 

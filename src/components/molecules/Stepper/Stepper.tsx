@@ -33,7 +33,7 @@ export function Stepper({ label, value, min, max, step = 1, onChange }: Props): 
   }
 
   return (
-    <View className="flex-row items-center rounded-full border border-line bg-card">
+    <View className="shrink flex-row items-center rounded-full border border-line bg-card">
       <IconButton
         icon="subtract"
         size={18}
@@ -47,7 +47,7 @@ export function Stepper({ label, value, min, max, step = 1, onChange }: Props): 
         returnKeyType="done"
         selectTextOnFocus
         weight="bold"
-        className="h-11 w-11 p-0"
+        className="h-11 w-11 shrink p-0"
         style={{ textAlign: 'center' }}
         value={typing?.text ?? String(value)}
         onChangeText={type}
