@@ -53,6 +53,7 @@ export const CreatureTable = memo(function CreatureTable({ search }: { search: L
     <>
       {creatures.length > 0 && <TableHeader sort={sortedBy} compact={compact} />}
       <List
+        rendersOnMount
         data={creatures}
         keyExtractor={idOf}
         renderItem={renderRow}

@@ -1,6 +1,5 @@
 import { memo } from 'react'
 import { View } from 'react-native'
-import Svg, { Circle } from 'react-native-svg'
 
 import { TYPE_COLOURS } from '../../../theme/theme'
 import type { TypeId } from '../../../types/game'
@@ -14,19 +13,14 @@ interface Props {
 }
 
 export const TypeDisc = memo(function TypeDisc({ type, size = 22, label }: Props) {
-  const radius = size / 2
   return (
     <View
       role={label ? 'img' : undefined}
       aria-label={label}
-      className="items-center justify-center"
+      className="items-center justify-center rounded-full"
+      style={{ width: size, height: size, backgroundColor: TYPE_COLOURS[type] }}
     >
-      <Svg width={size} height={size}>
-        <Circle cx={radius} cy={radius} r={radius} fill={TYPE_COLOURS[type]} />
-      </Svg>
-      <View className="absolute">
-        <Icon name={type} size={2 * Math.round(size * 0.3)} tone="on-type" />
-      </View>
+      <Icon name={type} size={2 * Math.round(size * 0.3)} tone="on-type" />
     </View>
   )
 })

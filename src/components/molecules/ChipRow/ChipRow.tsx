@@ -6,7 +6,7 @@ export function ChipRow({ className = '', ...rest }: ViewProps): React.JSX.Eleme
 }
 
 /** Chips on one line, which scrolls out to the edges of the page. */
-export function ChipStrip(props: ViewProps): React.JSX.Element {
+export function ChipStrip(props: ViewProps & { ref?: React.Ref<ScrollView> }): React.JSX.Element {
   return (
     <View className="-mx-4">
       <ScrollView

@@ -25,19 +25,20 @@ function RowHolder({ index, onLayout, ...rest }: ViewProps & { index: number }):
 export interface ListProps<T> extends FlashListProps<T> {
   /** The list returns to its top when this changes, and keeps its place otherwise. */
   topKey?: string
+  /** Renders the initial `data` in the first frame, instead of one frame later. */
+  rendersOnMount?: boolean
 }
 
 export function List<T>({
   topKey,
+  rendersOnMount = false,
   data,
   renderItem,
   ListEmptyComponent,
   ...rest
 }: ListProps<T>): React.JSX.Element {
-  const rows = useAfterPaint(
-    useMemo(() => ({ data, renderItem }), [data, renderItem]),
-    { data: [], renderItem },
-  )
+  const latestRows = useMemo(() => ({ data, renderItem }), [data, renderItem])
+  const rows = useAfterPaint(latestRows, rendersOnMount ? latestRows : { data: [], renderItem })
   const list = useRef<FlashListRef<T>>(null)
   useLayoutEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset())
