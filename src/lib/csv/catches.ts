@@ -5,7 +5,7 @@ import { creatures } from '../../data/creatures'
 import type { Creature } from '../../types/creature'
 import { creaturesByName } from '../exact-names'
 import { clampLevel, MAX_SKILL_LEVEL } from '../levels'
-import { wholeNumber, type Row } from './rows'
+import { parseInteger, type Row } from './rows'
 import { readSheet } from './sheet'
 import { lookUp } from './spelling'
 
@@ -40,7 +40,7 @@ const defaultForms = once(
 
 /** NaN when the cell holds something other than a whole number. */
 function levelIn(cell: string, max: number): number | undefined {
-  return cell ? clampLevel(wholeNumber(cell) ?? NaN, max) : undefined
+  return cell ? clampLevel(parseInteger(cell) ?? NaN, max) : undefined
 }
 
 /**
@@ -73,7 +73,7 @@ export function readCatches(file: string, findByName: (name: string) => Creature
       header && header.cells.length > 1 && cell(header.cells.length) && cells.includes('0', 1)
     if (isShifted) return 'splitDecimal'
 
-    const creature = identify(wholeNumber(cell(columns.number)), cell(columns.name))
+    const creature = identify(parseInteger(cell(columns.number)), cell(columns.name))
     if (typeof creature === 'string') return creature
     const level = levelIn(cell(columns.level), creature.maxLevel)
     const skillLevel = levelIn(cell(columns.skillLevel), MAX_SKILL_LEVEL)

@@ -1,6 +1,6 @@
 import { creaturesByName } from '../exact-names'
 import { lettersOf } from '../words'
-import { wholeNumber, type Row } from './rows'
+import { parseInteger, type Row } from './rows'
 import { lookUp } from './spelling'
 
 type Column = 'number' | 'level' | 'skillLevel' | 'name'
@@ -56,7 +56,7 @@ function headingsIn({ cells }: Row): Partial<Record<Column, number>> {
 }
 
 function hasNumber({ cells }: Row): boolean {
-  return cells.some((cell) => wholeNumber(cell) !== undefined)
+  return cells.some((cell) => parseInteger(cell) !== undefined)
 }
 
 function isName(cell: string): boolean {
@@ -65,18 +65,30 @@ function isName(cell: string): boolean {
 
 function opensWithCreature({ cells }: Row): boolean {
   const first = cells.find(Boolean) ?? ''
-  return wholeNumber(first) !== undefined || isName(first)
+  return parseInteger(first) !== undefined || isName(first)
+}
+
+function countFilledCells({ cells }: Row): number {
+  return cells.filter(Boolean).length
+}
+
+/** Returns the index of the first data row in a file with no header, or -1 if there is none. */
+function findFirstDataRow(rows: Row[]): number {
+  const validRow = rows.find(opensWithCreature)
+  if (!validRow) return -1
+  // An earlier row of the same width that contains a number is a data row with an invalid first cell.
+  return rows.findIndex(
+    (row) =>
+      row === validRow || (hasNumber(row) && countFilledCells(row) === countFilledCells(validRow)),
+  )
 }
 
 /** Unlike a title, a header names a level or is as wide as its data. Over one column, its word must tell. */
 function isHeaderOf(above: Row, data: Row): boolean {
   const { level, skillLevel } = headingsIn(above)
   if ((level ?? skillLevel) !== undefined) return true
-  const width = above.cells.filter(Boolean).length
-  return (
-    width >= data.cells.filter(Boolean).length &&
-    (width > 1 || /national|dex/i.test(above.cells.join()))
-  )
+  const width = countFilledCells(above)
+  return width >= countFilledCells(data) && (width > 1 || /national|dex/i.test(above.cells.join()))
 }
 
 /** With no header the order is number, level, skill level, and a column of names can be anywhere. */
@@ -99,11 +111,11 @@ export function findLayout(rows: Row[]): Layout | undefined {
     if (number !== undefined) return { firstRow: at + 1, header, columns: { ...others, number } }
   }
 
-  const firstRow = rows.findIndex(opensWithCreature)
+  const firstRow = findFirstDataRow(rows)
   const above = rows[firstRow - 1]
   if (firstRow < 0 || (above && isHeaderOf(above, rows[firstRow]!))) return undefined
   const layout = layoutByPosition(rows, firstRow)
-  return rows.some(({ cells }) => wholeNumber(cells[layout.columns.number]) !== undefined)
+  return rows.some(({ cells }) => parseInteger(cells[layout.columns.number]) !== undefined)
     ? layout
     : undefined
 }

@@ -38,8 +38,12 @@ export function splitRows(text: string, delimiter: Delimiter, maxRows = Infinity
   return rows
 }
 
-/** `16`, `#016`, `5.0` or `5,0`. Undefined for anything that is not a whole number. */
-export function wholeNumber(cell: string | undefined): number | undefined {
-  const digits = /^['#]?\s*([+-]?\d+)(?:[.,]0+)?$/.exec(cell ?? '')?.[1]
-  return digits === undefined ? undefined : Number(digits)
+const NUMERIC_CELL = /^['#]?\s*([+-]?\d+(?:[.,]\d+)?(?:e[+-]\d+)?)$/i
+
+/** Parses `16`, `#016`, `5.0`, `5,0` or `1.6E+01`. Returns undefined if `cell` is not an integer. */
+export function parseInteger(cell = ''): number | undefined {
+  // NFKC converts full-width digits to ASCII.
+  const numeral = NUMERIC_CELL.exec(cell.normalize('NFKC'))?.[1]
+  const value = Number(numeral?.replace(',', '.'))
+  return Number.isInteger(value) ? value : undefined
 }

@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy'
 
 import { UnreadableFile } from '../unreadable-file'
 import { findLayout, type Layout } from './columns'
-import { DELIMITERS, splitRows, wholeNumber, type Row } from './rows'
+import { DELIMITERS, splitRows, parseInteger, type Row } from './rows'
 
 export interface Sheet extends Omit<Layout, 'firstRow'> {
   rows: Row[]
@@ -26,7 +26,7 @@ export function readSheet(file: string): Sheet {
     const layout = rows && findLayout(rows)
     if (!layout) return []
     const cells = rows.slice(layout.firstRow).flatMap((row) => row.cells.filter(Boolean))
-    const numbers = cells.filter((cell) => wholeNumber(cell) !== undefined)
+    const numbers = cells.filter((cell) => parseInteger(cell) !== undefined)
     const headings = layout.header ? Object.keys(layout.columns).length : 0
     return { delimiter, layout, score: headings + numbers.length / (cells.length + 1) }
   })

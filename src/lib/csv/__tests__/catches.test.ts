@@ -44,6 +44,8 @@ test.each(
     'extra columns': 'id,number,note,level,skillLevel\n1,4,"a, ""b""\nc",7,2\n2,16,5" tall,5,1',
     'numbers as people write them': 'number;level;skillLevel\n#004;7.0;2,0\n#016;5,00;01',
     'decimal commas and no header': '4,0;7,0;2,0\n16,0;5,0;1,0',
+    'scientific notation': '4E+00,7,2\n1.6E+01,5.00E+00,1',
+    'full-width digits': '４,７,２\n１６,5,1',
     'a repeated header': 'number,level,sl\n4,7,2\nnumber,level,sl\n16,5,1',
   }),
 )('reads %s', (_, text) => {
@@ -96,6 +98,17 @@ test('each skipped row has its line and its reason', () => {
     [8, 'splitDecimal'],
   ])
   expect(read(text).catches).toEqual([{ creatureId: 'charmander', level: 8 }])
+})
+
+test('with no header, an invalid number in the first row skips only that row', () => {
+  expect(read('#N/A,5,1\n4,7,2')).toMatchObject({
+    catches: [{ creatureId: 'charmander', level: 7, skillLevel: 2 }],
+    skipped: [{ line: 1, reason: 'unknownNumber' }],
+  })
+})
+
+test('a fractional level skips its row', () => {
+  expect(skips('number;level\n4;7,5')).toEqual([[2, 'badLevel']])
 })
 
 test.each([
