@@ -12,7 +12,7 @@ import {
   typeSchema,
 } from './facts-schema'
 
-const OUTPUT_FOLDER = path.join(__dirname, '../../src/data/json')
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/data/json')
 
 function validate<T>(schema: z.ZodType<T>, value: unknown, source: string): T {
   const result = schema.safeParse(value)
@@ -35,9 +35,13 @@ function chartRow(double: TypeId[], half: TypeId[]): Record<string, Multiplier> 
   )
 }
 
-function convert(folder: string): Record<string, string> {
+function convertGameFacts(inputDirectory: string): Record<string, string> {
   const read = <T>(file: string, schema: z.ZodType<T>): T[] =>
-    validate(z.array(schema), JSON.parse(readFileSync(path.join(folder, file), 'utf8')), file)
+    validate(
+      z.array(schema),
+      JSON.parse(readFileSync(path.join(inputDirectory, file), 'utf8')),
+      file,
+    )
 
   return {
     'types.json': tableText(
@@ -52,30 +56,27 @@ function convert(folder: string): Record<string, string> {
     'stage-details.json': tableText(
       read('stages.json', z.looseObject({ id: z.string(), hasDetail: z.boolean() }))
         .filter((stage) => stage.hasDetail)
-        .map((stage) => [
-          stage.id,
-          JSON.stringify(validate(stageDetailSchema, stage, `Stage ${stage.id}`)),
-        ]),
+        .map((stage) => [stage.id, validate(stageDetailSchema, stage, `Stage ${stage.id}`)]),
     ),
   }
 }
 
-function build(folder: string | undefined): void {
-  if (!folder) throw new Error('Usage: npm run build:data -- <game facts folder>')
-  const files = convert(folder)
+function buildData(inputDirectory: string | undefined): void {
+  if (!inputDirectory) throw new Error('Usage: npm run build:data -- <input directory>')
+  const files = convertGameFacts(inputDirectory)
   const meta: DataMeta = {
     version: createHash('sha256').update(Object.values(files).join('')).digest('hex').slice(0, 8),
     generatedAt: new Date().toISOString(),
   }
   files['meta.json'] = tableText(Object.entries(meta))
   for (const [file, text] of Object.entries(files)) {
-    writeFileSync(path.join(OUTPUT_FOLDER, file), text)
+    writeFileSync(path.join(OUTPUT_DIRECTORY, file), text)
   }
   console.log(`Wrote data version ${meta.version}`)
 }
 
 try {
-  build(process.argv[2])
+  buildData(process.argv[2])
 } catch (error) {
   console.error(error instanceof Error ? error.message : error)
   process.exitCode = 1

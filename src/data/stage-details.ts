@@ -1,10 +1,9 @@
 import type { Stage, StageDetail } from '../types/stage'
 import records from './json/stage-details.json'
 
-// Each is JSON text of its own, so that opening one stage does not build the objects of all the others.
-const details: Record<string, string> = records
+const detailsByStageId = records as Record<string, StageDetail>
 
-export function detailOf(stage: Stage): StageDetail | undefined {
-  const text = stage.hasDetail && stage.kind !== 'special' && details[stage.id]
-  return text ? (JSON.parse(text) as StageDetail) : undefined
+/** Returns undefined if `stage` is special or its `hasDetail` is false. */
+export function getStageDetail(stage: Stage): StageDetail | undefined {
+  return stage.hasDetail && stage.kind !== 'special' ? detailsByStageId[stage.id] : undefined
 }

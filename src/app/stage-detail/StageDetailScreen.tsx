@@ -13,7 +13,7 @@ import { TypeList } from '../../components/molecules/TypeList/TypeList'
 import { Page } from '../../components/templates/Page/Page'
 import { PageScroll } from '../../components/templates/PageScroll/PageScroll'
 import { creatures } from '../../data/creatures'
-import { detailOf } from '../../data/stage-details'
+import { getStageDetail } from '../../data/stage-details'
 import { stages } from '../../data/stages'
 import { weaknessesOf } from '../../data/type-chart'
 import { PowerRow } from '../../features/roster/PowerRow'
@@ -42,7 +42,7 @@ export function StageDetailScreen({
   const stage = stages.find(route.params.id)
   if (!stage) return <NotFoundScreen />
 
-  const detail = detailOf(stage)
+  const detail = getStageDetail(stage)
   const opponent = stageOpponent(stage)
   const creature = creatures.get(stage.opponentId)
   return (

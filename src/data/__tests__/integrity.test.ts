@@ -6,7 +6,7 @@ import { TYPE_IDS } from '../../types/game'
 import { creatures, megas } from '../creatures'
 import { DATA_META } from '../meta'
 import { skills } from '../skills'
-import { detailOf } from '../stage-details'
+import { getStageDetail } from '../stage-details'
 import { stages } from '../stages'
 import { ROLES } from '../terms'
 import { multiplierOf, strengthsOf, weaknessesOf } from '../type-chart'
@@ -58,7 +58,7 @@ test('a stage has the type of its opponent, or of its mega', () => {
 })
 
 test('special stages alone have no detail', () => {
-  for (const stage of stages.all) expect(!detailOf(stage)).toBe(stage.kind === 'special')
+  for (const stage of stages.all) expect(!getStageDetail(stage)).toBe(stage.kind === 'special')
 })
 
 test('coin farms are the two Meowth boards and 55 events', () => {

@@ -1,6 +1,6 @@
 import { megas } from '../../data/creatures'
 import { skills } from '../../data/skills'
-import { detailOf } from '../../data/stage-details'
+import { getStageDetail } from '../../data/stage-details'
 import { stages } from '../../data/stages'
 import { run } from '../../search/__tests__/helpers'
 import { describeDisruptions } from '../describe-disruptions'
@@ -12,10 +12,11 @@ import { DICTIONARIES } from '../dictionaries'
 const { en, fr } = DICTIONARIES
 
 const disruptionsOf = (stage, t) =>
-  describeDisruptions(detailOf(stage), t).flatMap(({ sentences }) =>
+  describeDisruptions(getStageDetail(stage), t).flatMap(({ sentences }) =>
     sentences.map(({ text }) => text),
   )
-const factsOf = (stage, t) => stageFacts(stage, detailOf(stage), t).flatMap(({ lines }) => lines)
+const factsOf = (stage, t) =>
+  stageFacts(stage, getStageDetail(stage), t).flatMap(({ lines }) => lines)
 
 function everyText(t) {
   return [
@@ -29,7 +30,7 @@ function everyText(t) {
     ...stages.all.map((stage) => limitOf(stage, t)),
     ...stages.all.filter((stage) => stage.coinFarm).map((stage) => farmReason(stage, t)),
     ...stages.all
-      .filter(detailOf)
+      .filter(getStageDetail)
       .flatMap((stage) => [...disruptionsOf(stage, t), ...factsOf(stage, t)]),
   ]
 }
@@ -110,7 +111,7 @@ test('identical waves are merged', () => {
 })
 
 test('a board that no source describes is never called clear', () => {
-  const undescribed = stages.all.filter((stage) => detailOf(stage)?.opening === null)
+  const undescribed = stages.all.filter((stage) => getStageDetail(stage)?.opening === null)
   expect(new Set(undescribed.map((stage) => disruptionsOf(stage, en)[0]))).toEqual(
     new Set([en.disruptions.unknownBoard]),
   )
