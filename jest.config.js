@@ -1,8 +1,12 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset')
 
-const UNCOMPILED_PACKAGES = 'lucide-react-native|@shopify/flash-list'
+const UNCOMPILED_PACKAGES = 'lucide-react-native|@shopify/flash-list|@gorhom/bottom-sheet'
+const PHONE_SETUP_FILES = [
+  '<rootDir>/test/phone/setup-native-styles.js',
+  '<rootDir>/test/phone/setup-console-check.js',
+]
 
-function project(displayName, platform, roots) {
+function createProject(displayName, platform, roots, setupFilesAfterEnv = []) {
   return {
     displayName,
     preset: `jest-expo/${platform}`,
@@ -10,7 +14,14 @@ function project(displayName, platform, roots) {
     testMatch: ['**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/empty.js' },
+    setupFilesAfterEnv,
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/empty.js',
+      // Metro resolves these to their source. In their CommonJS builds, Babel misses the worklets.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES}|`),
@@ -21,8 +32,8 @@ function project(displayName, platform, roots) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    project('unit', 'ios', ['src', 'scripts', 'test/release']),
-    project('ios', 'ios', ['test/phone']),
-    project('android', 'android', ['test/phone']),
+    createProject('unit', 'ios', ['src', 'scripts', 'test/release']),
+    createProject('ios', 'ios', ['test/phone'], PHONE_SETUP_FILES),
+    createProject('android', 'android', ['test/phone'], PHONE_SETUP_FILES),
   ],
 }

@@ -15,7 +15,7 @@ import { useDictionary, useLanguage } from '../../i18n/context'
 import { nameIn, paddedNumber } from '../../lib/names'
 import type { Query } from '../../search/query'
 import type { Creature } from '../../types/creature'
-import { COLUMNS } from './columns'
+import { COLUMNS, FIXED_COLUMN_TEXT_SCALE } from './columns'
 
 interface Props {
   creature: Creature
@@ -43,8 +43,7 @@ export const CreatureRow = memo(function CreatureRow({
       size={12}
       tone="quiet"
       figure
-      numberOfLines={1}
-      adjustsFontSizeToFit
+      maxFontSizeMultiplier={FIXED_COLUMN_TEXT_SCALE}
       className={compact ? '' : `pl-3 ${COLUMNS.no}`}
     >
       {paddedNumber(creature.number)}

@@ -11,7 +11,7 @@ import { nextSort } from '../../search/edit'
 import { SORT_LABELS } from '../../search/filters/settings'
 import { editInput, readInput } from '../../search/input'
 import type { ListSort, SortColumn } from '../../types/player'
-import { COLUMNS } from './columns'
+import { COLUMNS, FIXED_COLUMN_TEXT_SCALE } from './columns'
 
 const CENTRED = 'justify-center'
 const CELLS: Record<SortColumn, string> = {
@@ -66,7 +66,12 @@ export const TableHeader = memo(function TableHeader({ sort, compact }: Props) {
                   {column === 'favourite' || column === 'caught' ? (
                     <Icon name={column === 'caught' ? column : 'star'} size={16} tone={tone} />
                   ) : (
-                    <Text size={12} weight="medium" tone={tone} maxFontSizeMultiplier={1.2}>
+                    <Text
+                      size={12}
+                      weight="medium"
+                      tone={tone}
+                      maxFontSizeMultiplier={FIXED_COLUMN_TEXT_SCALE}
+                    >
                       {t.creatures.columns[column]}
                     </Text>
                   )}
