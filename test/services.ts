@@ -15,7 +15,7 @@ export function createServices(overrides = {}) {
   }
 }
 
-export function fileOf(content) {
+export function createPickedFile(content) {
   const bytes = new Uint8Array(Buffer.from(content))
   return { sizeBytes: bytes.length, read: async () => bytes }
 }

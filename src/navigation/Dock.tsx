@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { BannerSlot } from '../features/ads/BannerSlot'
 import { useStores } from '../features/stores/context'
-import { useKeyboardHeight } from '../native/use-keyboard-height'
+import { useKeyboardInset } from '../native/use-keyboard-inset'
 import { TabBar } from './TabBar'
 
 const MIN_BOTTOM_GAP_PX = 12
@@ -11,7 +11,7 @@ const MIN_BOTTOM_GAP_PX = 12
 /** The banner over the tab bar. Under the keyboard it folds away but stays mounted, and so keeps its ad. */
 export function Dock(props: BottomTabBarProps): React.JSX.Element {
   const { feedback } = useStores()
-  const isFolded = useKeyboardHeight() > 0
+  const isFolded = useKeyboardInset() > 0
   return (
     <View
       aria-hidden={isFolded}

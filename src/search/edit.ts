@@ -39,7 +39,7 @@ export function picksOf(query: Query, key: ChoiceKey): string[] {
   return pickTerms(query, key).flatMap((term) => term.values)
 }
 
-export function togglePick(query: Query, key: ChoiceKey, value: string): Query {
+export function toggleFilterValue(query: Query, key: ChoiceKey, value: string): Query {
   const single = choice(key, value)
   const [list] = pickTerms(query, key)
   if (!list || CHOICE_FILTERS[key].picks === 'all') {
@@ -55,7 +55,7 @@ export function togglePick(query: Query, key: ChoiceKey, value: string): Query {
 }
 
 export function withPick(query: Query, key: ChoiceKey, value: string): Query {
-  return picksOf(query, key).includes(value) ? query : togglePick(query, key, value)
+  return picksOf(query, key).includes(value) ? query : toggleFilterValue(query, key, value)
 }
 
 export function rangeTerms(query: Query, key: NumberKey): NumberTerm[] {

@@ -4,7 +4,7 @@ import { narrowingChips, type Chip } from './chips'
 import { engine, type Found, type Ordering, type SearchContext } from './engine'
 import { readInput, type SearchInput } from './input'
 import type { Query } from './query'
-import { sourcesOf } from './subject'
+import { getRosterSources } from './subject'
 import { isPastLimit, type Problem } from './syntax/problems'
 
 export interface SearchResult extends Found {
@@ -25,7 +25,7 @@ export function search(
     return { creatures: [], sortedBy: null, query, problems, swapGain: 0 }
 
   const { creatures, sortedBy } = engine.find(query, context, ordering)
-  const swapsMatter = !query.withSwaps && sourcesOf(query).includes('skills')
+  const swapsMatter = !query.withSwaps && getRosterSources(query).includes('skills')
   const withSwaps = swapsMatter ? engine.count({ ...query, withSwaps: true }, context) : 0
   return {
     creatures,

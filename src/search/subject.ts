@@ -4,7 +4,7 @@ import type { Caught, Roster } from '../types/player'
 import type { Skill } from '../types/skill'
 import type { Source, Subject } from './filters/filter'
 import { CHOICE_FILTERS } from './filters/table'
-import { ENTRIES, valuesOf } from './filters/vocabulary'
+import { ENTRIES, getVocabulary } from './filters/vocabulary'
 import { leavesOf, type ChoiceTerm, type Leaf, type NumberTerm, type Query } from './query'
 
 export const EMPTY_ROSTER: Roster = { favourites: new Map(), caught: new Map() }
@@ -22,7 +22,7 @@ export function subjectOf(creature: Creature, roster: Roster, withSwaps: boolean
 /** The filter that bare words spell exactly: "feu", "shot out". */
 export function filterSpeltBy(text: string): ChoiceTerm | undefined {
   for (const key of ['type', 'skill'] as const) {
-    const option = valuesOf(key).exact(text)
+    const option = getVocabulary(key).exact(text)
     if (option) return { kind: 'choice', key, values: [option.value] }
   }
   return undefined
@@ -33,7 +33,7 @@ function filterOf(leaf: Leaf): ChoiceTerm | NumberTerm | undefined {
 }
 
 /** The parts of the roster that can change what the query matches. */
-export function sourcesOf(query: Query): Source[] {
+export function getRosterSources(query: Query): Source[] {
   return leavesOf(query.terms).flatMap(({ leaf }) => {
     const filter = filterOf(leaf)
     return (filter && ENTRIES[filter.key].reads) ?? []

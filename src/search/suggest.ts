@@ -13,7 +13,7 @@ import {
   findKey,
   isNumberKey,
   keyVocabulary,
-  valuesOf,
+  getVocabulary,
   type Key,
 } from './filters/vocabulary'
 import { editInput, settle, type SearchInput } from './input'
@@ -56,7 +56,9 @@ function completeFilter(
   if (!value && caret < token.end) return []
   const typed = value?.text ?? ''
   const sign = key === 'sort' && typed.startsWith('-') ? '-' : ''
-  const options = lettersOf(typed) ? valuesOf(key).near(typed, language) : ENTRIES[key].options()
+  const options = lettersOf(typed)
+    ? getVocabulary(key).near(typed, language)
+    : ENTRIES[key].options()
   return options.slice(0, MAX_SUGGESTIONS).map((option) => ({
     label: option.label[language],
     type: option.type,
@@ -90,7 +92,7 @@ function offerFilters(input: SearchInput, span: Span, language: Language): Sugge
   }
 
   const suggestions = CHOICE_KEYS.flatMap((key) =>
-    valuesOf(key)
+    getVocabulary(key)
       .near(typed, language, key === 'skill' ? COST.middle + COST.runTogether : COST.initial + 1)
       .slice(0, key === 'vs' ? 2 : MAX_PER_FILTER)
       .map((option) => offer(choice(key, option.value), option)),
@@ -161,5 +163,5 @@ export function suggest(
 
 /** Builds the indexes that the first keystrokes would otherwise wait for. */
 export function prepareSuggestions(): void {
-  for (const key of CHOICE_KEYS) valuesOf(key).near('a', 'en')
+  for (const key of CHOICE_KEYS) getVocabulary(key).near('a', 'en')
 }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 
 import { renderApp, settle, tap, type } from '../render-app'
-import { fileOf } from '../services'
+import { createPickedFile } from '../services'
 
 jest.useFakeTimers()
 
@@ -106,7 +106,7 @@ test('11. a special stage has no detail', async () => {
 
 test('12. a CSV file marks its creatures caught', async () => {
   const app = await renderApp('more')
-  app.services.files.pick = async () => fileOf('number,level\n1,5\n4,7\n16,9\n9999,1')
+  app.services.files.pick = async () => createPickedFile('number,level\n1,5\n4,7\n16,9\n9999,1')
   await tap('Import catches from CSV')
   expect(screen.getByText('3 imported, 1 skipped')).toBeOnTheScreen()
   expect(stored(app, 'caught').map(({ creatureId }) => creatureId)).toEqual([

@@ -1,7 +1,7 @@
 import { Chip } from '../../components/molecules/Chip/Chip'
 import { ChipRow } from '../../components/molecules/ChipRow/ChipRow'
 import { useDictionary, useLanguage } from '../../i18n/context'
-import { picksOf, togglePick } from '../../search/edit'
+import { picksOf, toggleFilterValue } from '../../search/edit'
 import type { ChoiceKey } from '../../search/filters/table'
 import { optionOf } from '../../search/filters/vocabulary'
 import type { Draft } from './use-draft'
@@ -28,7 +28,7 @@ export function PickedChips({
           label={label[language]}
           endIcon="close"
           aria-label={t.search.remove(label[language])}
-          onPress={() => draft.setQuery(togglePick(draft.query, filter, value))}
+          onPress={() => draft.setQuery(toggleFilterValue(draft.query, filter, value))}
         />
       ))}
     </ChipRow>

@@ -5,7 +5,7 @@ import type { ChipProps } from '../../components/molecules/Chip/Chip'
 import { useFinderLimits } from '../../features/finder/use-finder-limits'
 import { useInput, useSearchContext } from '../../features/queries/use-search'
 import { useStores } from '../../features/stores/context'
-import { picksOf, togglePick } from '../../search/edit'
+import { picksOf, toggleFilterValue } from '../../search/edit'
 import { engine, type SearchContext } from '../../search/engine'
 import { CHOICE_FILTERS, type ChoiceKey } from '../../search/filters/table'
 import type { Query } from '../../search/query'
@@ -62,7 +62,9 @@ export function useDraft(): Draft {
         const countOf = engine.countPicks(query, context, key)
         const floor = CHOICE_FILTERS[key].picks === 'any' && picks.length > 0 ? total : 0
         return (value) => ({
-          ...chip(picks.includes(value), countOf(value), () => togglePick(query, key, value)),
+          ...chip(picks.includes(value), countOf(value), () =>
+            toggleFilterValue(query, key, value),
+          ),
           faded: countOf(value) === floor,
         })
       },

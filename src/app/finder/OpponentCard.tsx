@@ -12,7 +12,7 @@ import { weaknessesOf } from '../../data/type-chart'
 import type { LiveSearch } from '../../features/queries/use-search'
 import { useDictionary, useLanguage } from '../../i18n/context'
 import { opponentName, stageOf } from '../../lib/opponent'
-import { picksOf, togglePick } from '../../search/edit'
+import { picksOf, toggleFilterValue } from '../../search/edit'
 import { editInput } from '../../search/input'
 import type { Opponent } from '../../types/game'
 import { StageSwitcher } from './StageSwitcher'
@@ -73,7 +73,7 @@ export function OpponentCard({
                 selected={picksOf(search.query, 'clears').includes(hazard)}
                 onPress={() =>
                   search.setInput(
-                    editInput(search.input, (query) => togglePick(query, 'clears', hazard)),
+                    editInput(search.input, (query) => toggleFilterValue(query, 'clears', hazard)),
                   )
                 }
               />

@@ -6,7 +6,7 @@ import { counterGroups, type CounterGroup } from '../../lib/counters'
 import { editInput, readInput } from '../../search/input'
 import type { Term } from '../../search/query'
 import { search } from '../../search/search'
-import { sourcesOf } from '../../search/subject'
+import { getRosterSources } from '../../search/subject'
 import type { TypeId } from '../../types/game'
 import { DEFAULT_SORT } from '../../types/player'
 
@@ -18,7 +18,7 @@ export interface CounterSearch extends LiveSearch {
 /** The Finder's query picks the creatures. Their order is the Finder's own, whatever `sort:` says. */
 export function useCounters(foe: TypeId): CounterSearch {
   const [refined, setInput] = useInput('finder')
-  const context = useSearchContext(['caught', ...sourcesOf(readInput(refined).query)])
+  const context = useSearchContext(['caught', ...getRosterSources(readInput(refined).query)])
   const within = useFinderLimits()
   return useMemo(() => {
     const input = editInput(refined, (query) => ({ ...query, sort: null }))

@@ -5,7 +5,7 @@ import { useStore } from 'zustand'
 
 import { Toast } from '../../components/organisms/Toast/Toast'
 import { useDictionary } from '../../i18n/context'
-import { useKeyboardHeight } from '../../native/use-keyboard-height'
+import { useKeyboardInset } from '../../native/use-keyboard-inset'
 import { useStores } from '../stores/context'
 import type { ToastRequest } from './store'
 
@@ -39,7 +39,7 @@ export function Toasts(): React.JSX.Element {
   const { feedback } = useStores()
   const toasts = useStore(feedback, (state) => state.toasts)
   const dockHeight = useStore(feedback, (state) => state.dockHeight)
-  const floor = useSafeAreaInsets().bottom + Math.max(FOOTER_HEIGHT_PX, useKeyboardHeight())
+  const floor = useSafeAreaInsets().bottom + Math.max(FOOTER_HEIGHT_PX, useKeyboardInset())
   return (
     <View
       className="absolute inset-x-0 items-center gap-2 px-3.5 pb-1"

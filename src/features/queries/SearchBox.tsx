@@ -2,7 +2,7 @@ import { memo, useCallback, useRef, useState } from 'react'
 import { View } from 'react-native'
 
 import { IconButton } from '../../components/atoms/IconButton/IconButton'
-import type { TextInputHandle } from '../../components/atoms/Text/Text'
+import type { TextInputRef } from '../../components/atoms/Text/Text'
 import { SearchField } from '../../components/molecules/SearchField/SearchField'
 import { useAfterPaint } from '../../components/use-after-paint'
 import { useDictionary } from '../../i18n/context'
@@ -21,7 +21,7 @@ export const SearchBox = memo(function SearchBox({ scope }: { scope: QueryScope 
   const open = useOpen()
   const { history } = useStores()
   const [input, setInput] = useInput(scope)
-  const field = useRef<TextInputHandle>(null)
+  const field = useRef<TextInputRef>(null)
   // Counted from the end, where typing leaves it unchanged.
   const [afterCaret, setAfterCaret] = useState(0)
   // Not tied to blur: a strip that left on blur would move the rows under a finger already on its way.

@@ -7,7 +7,7 @@ import type { Ordering, SearchContext } from '../../search/engine'
 import type { Source } from '../../search/filters/filter'
 import { readInput, type SearchInput } from '../../search/input'
 import { search, type SearchResult } from '../../search/search'
-import { EMPTY_ROSTER, sourcesOf } from '../../search/subject'
+import { EMPTY_ROSTER, getRosterSources } from '../../search/subject'
 import { useDocument, useStores } from '../stores/context'
 import type { InputName } from './store'
 
@@ -44,7 +44,7 @@ export function useSearch(name: InputName, ordering?: Ordering): LiveSearch {
   const reads = useMemo(() => {
     const { query } = readInput(input)
     const column = (query.sort ?? ordering?.sort)?.column
-    return [...sourcesOf(query), ...((column && SORT_RULES[column].reads) ?? [])]
+    return [...getRosterSources(query), ...((column && SORT_RULES[column].reads) ?? [])]
   }, [input, ordering])
   const context = useSearchContext(reads)
   return useMemo(

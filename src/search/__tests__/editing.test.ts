@@ -1,5 +1,5 @@
 import { chipsOf } from '../chips'
-import { rangeIn, togglePick, withRange } from '../edit'
+import { rangeIn, toggleFilterValue, withRange } from '../edit'
 import { editInput, inputFromText, inputToText } from '../input'
 import { bestRemoval } from '../search'
 import { suggest } from '../suggest'
@@ -32,7 +32,7 @@ test('the form edits its own terms and keeps those it cannot draw', () => {
   const input = inputFromText('(is:mega or atk>140) type:fire atk>100 atk<=140 char')
   expect(rangeIn(input.settled, 'atk')).toEqual([101, 140])
   const edited = editInput(input, (query) =>
-    withRange(togglePick(query, 'type', 'ice'), 'atk', [120, Infinity]),
+    withRange(toggleFilterValue(query, 'type', 'ice'), 'atk', [120, Infinity]),
   )
   expect(inputToText(edited)).toBe('(is:mega or atk>140) type:fire,ice atk>=120 char')
 })

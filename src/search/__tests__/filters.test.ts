@@ -1,5 +1,5 @@
 import { creatures } from '../../data/creatures'
-import { ENTRIES, findKey, KEYS, valuesOf } from '../filters/vocabulary'
+import { ENTRIES, findKey, KEYS, getVocabulary } from '../filters/vocabulary'
 import { matchedSwaps } from '../subject'
 import { CONTEXT, contextWith, ids, run } from './helpers'
 
@@ -127,7 +127,7 @@ describe.each(KEYS)('%s', (key) => {
     expect(new Set([key, label.en, label.fr, ...aliases].map(findKey))).toEqual(new Set([key]))
     for (const option of options?.() ?? []) {
       for (const text of [option.label.en, option.label.fr, ...(option.aliases ?? [])]) {
-        expect(valuesOf(key).exact(text)).toBe(option)
+        expect(getVocabulary(key).exact(text)).toBe(option)
       }
     }
     expect(examples.flatMap(Object.values).flatMap((text) => run(text).problems)).toEqual([])

@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { creatures } from '../../data/creatures'
 import { SORT_COLUMNS } from '../../types/player'
 import { chipsOf } from '../chips'
-import { picksOf, togglePick } from '../edit'
+import { picksOf, toggleFilterValue } from '../edit'
 import { engine } from '../engine'
 import { CHOICE_FILTERS, CHOICE_KEYS, NUMBER_KEYS } from '../filters/table'
 import { applyFix, settle } from '../input'
@@ -140,7 +140,7 @@ test('the count on a form option is the result of tapping it', () => {
       const free = valuesOf(key).filter((value) => !picksOf(query, key).includes(value))
       const value = free[pick % free.length]
       expect(engine.countPicks(query, given, key)(value)).toBe(
-        engine.find(togglePick(query, key, value), given).creatures.length,
+        engine.find(toggleFilterValue(query, key, value), given).creatures.length,
       )
     },
   )

@@ -98,7 +98,7 @@ function withOpponents(types: Vocabulary): Vocabulary {
   }
 }
 
-export const valuesOf = memoize((key: OptionKey): Vocabulary => {
+export const getVocabulary = memoize((key: OptionKey): Vocabulary => {
   const listed = createVocabulary(ENTRIES[key].options())
   return key === 'vs' ? withOpponents(listed) : listed
 })
@@ -116,7 +116,7 @@ export function findKey(typed: string): Key | undefined {
 
 /** For a value that comes from a query, and so is known to be valid. */
 export function optionOf(key: OptionKey, value: string): Option {
-  const option = valuesOf(key).exact(value)
+  const option = getVocabulary(key).exact(value)
   if (!option) throw new Error(`"${value}" is not a value of ${key}:`)
   return option
 }

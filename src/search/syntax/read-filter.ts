@@ -5,7 +5,7 @@ import {
   findKey,
   isNumberKey,
   keyVocabulary,
-  valuesOf,
+  getVocabulary,
   type OptionKey,
 } from '../filters/vocabulary'
 import { COST } from '../names/fit'
@@ -69,7 +69,7 @@ export function readFilter(token: FilterToken, source: string, problems: Problem
   }
 
   function readOption(key: OptionKey, value: Text): string | undefined {
-    const vocabulary = valuesOf(key)
+    const vocabulary = getVocabulary(key)
     const option = vocabulary.exact(value.text)
     if (option) return option.value
 

@@ -58,10 +58,10 @@ export function Text({
   )
 }
 
-export type TextInputHandle = NativeTextInput
+export type TextInputRef = NativeTextInput
 
 export interface InputProps extends TextInputProps {
-  ref?: React.Ref<TextInputHandle>
+  ref?: React.Ref<TextInputRef>
   weight?: keyof typeof WEIGHTS
 }
 

@@ -1,5 +1,5 @@
 import { createMemoryStore } from '../../../../test/memory-store'
-import { fileOf, launch } from '../../../../test/services'
+import { createPickedFile, launch } from '../../../../test/services'
 import { creatures } from '../../../data/creatures'
 import formatOne from '../../stores/__tests__/format-1.json'
 
@@ -23,7 +23,7 @@ async function playerWithOnix() {
 }
 
 async function restore(app, text, confirm = true) {
-  app.services.files.pick = async () => fileOf(text)
+  app.services.files.pick = async () => createPickedFile(text)
   void app.backup.restore()
   await flush()
   const [shown] = app.dialogs()
@@ -33,7 +33,7 @@ async function restore(app, text, confirm = true) {
 }
 
 async function importCsv(app, content) {
-  app.services.files.pick = async () => content && fileOf(content)
+  app.services.files.pick = async () => content && createPickedFile(content)
   await app.csvImport.getState().importCsv()
 }
 

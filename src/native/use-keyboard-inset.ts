@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import { Keyboard, Platform } from 'react-native'
 
 /** 0 while the keyboard is down. */
-export function useKeyboardHeight(): number {
+export function useKeyboardInset(): number {
   const [height, setHeight] = useState(0)
   useEffect(() => {
     // Android sends only the "did" events.
