@@ -6,10 +6,9 @@ import { GroupedList, type Group } from '../../components/organisms/GroupedList/
 import { useAfterPaint } from '../../components/use-after-paint'
 import { PowerRow } from '../../features/roster/PowerRow'
 import { useOpen } from '../../features/routes/use-open'
-import { TeamLinks } from '../../features/teams/TeamLinks'
-import { useTeams } from '../../features/teams/use-teams'
+import { OpponentTeams } from '../../features/teams/OpponentTeams'
 import { useDictionary } from '../../i18n/context'
-import { slotsFromTop, teamsAgainst } from '../../lib/team'
+import { slotsFromTop } from '../../lib/team'
 import type { Creature } from '../../types/creature'
 import { FinderControls } from './FinderControls'
 import { MegaStrip } from './MegaStrip'
@@ -21,7 +20,6 @@ export const Counters = memo(function Counters(props: OpponentProps) {
   const t = useDictionary()
   const open = useOpen()
   const { opponent } = props
-  const teams = useTeams()
   const search = useCounters(opponent.type)
   const stripOpponent = useAfterPaint(opponent, opponent)
   const swapQuery = search.query.withSwaps ? search.query : undefined
@@ -56,7 +54,7 @@ export const Counters = memo(function Counters(props: OpponentProps) {
         ListHeaderComponent={
           <View className="gap-2 pb-2">
             <OpponentCard {...props} search={search} />
-            <TeamLinks teams={teamsAgainst(teams, opponent)} />
+            <OpponentTeams opponent={opponent} />
             <MegaStrip opponent={stripOpponent} />
             <FinderControls search={search} />
           </View>

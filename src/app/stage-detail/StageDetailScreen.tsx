@@ -18,13 +18,11 @@ import { stages } from '../../data/stages'
 import { weaknessesOf } from '../../data/type-chart'
 import { PowerRow } from '../../features/roster/PowerRow'
 import { useOpen } from '../../features/routes/use-open'
-import { TeamLinks } from '../../features/teams/TeamLinks'
-import { useTeams } from '../../features/teams/use-teams'
+import { OpponentTeams } from '../../features/teams/OpponentTeams'
 import { useDictionary, useLanguage } from '../../i18n/context'
 import { farmReason } from '../../i18n/describe-stage'
 import { stageOpponent } from '../../lib/opponent'
 import { foeOf, stagePlace } from '../../lib/stage-names'
-import { teamsAgainst } from '../../lib/team'
 import type { StackProps } from '../../types/routes'
 import { NotFoundScreen } from '../fallbacks/NotFoundScreen'
 import { Disruptions } from './Disruptions'
@@ -38,7 +36,6 @@ export function StageDetailScreen({
   const t = useDictionary()
   const language = useLanguage()
   const open = useOpen()
-  const teams = useTeams()
   const stage = stages.find(route.params.id)
   if (!stage) return <NotFoundScreen />
 
@@ -83,7 +80,7 @@ export function StageDetailScreen({
           </Card>
         )}
         {!detail && <Empty icon="stages" title={t.stages.noDetail} line={t.stages.noDetailLine} />}
-        <TeamLinks teams={teamsAgainst(teams, opponent)} />
+        <OpponentTeams opponent={opponent} />
         <Section title={t.finder.weakTo}>
           <TypeList types={weaknessesOf(stage.opponentType)} />
         </Section>
