@@ -37,6 +37,8 @@ const HEADINGS: Record<Column, string[]> = {
   ],
 }
 
+const NATIONAL_HEADING = /national|dex/i
+
 const COLUMNS = Object.keys(HEADINGS) as Column[]
 const BY_LETTERS = new Map(
   COLUMNS.flatMap((column) =>
@@ -63,23 +65,32 @@ function isName(cell: string): boolean {
   return lookUp(cell, creaturesByName()).length > 0
 }
 
+function isDataCell(cell: string): boolean {
+  return parseInteger(cell) !== undefined || isName(cell)
+}
+
 function opensWithCreature({ cells }: Row): boolean {
-  const first = cells.find(Boolean) ?? ''
-  return parseInteger(first) !== undefined || isName(first)
+  return isDataCell(cells.find(Boolean) ?? '')
 }
 
 function countFilledCells({ cells }: Row): number {
   return cells.filter(Boolean).length
 }
 
+/** Whether `row` is a data row except for its first cell, which is neither data nor a heading. */
+function hasInvalidFirstCell(row: Row): boolean {
+  const [firstCell = '', ...otherCells] = row.cells.filter(Boolean)
+  const hasHeading = Object.keys(headingsIn(row)).length > 0 || NATIONAL_HEADING.test(firstCell)
+  return !hasHeading && otherCells.length > 0 && otherCells.every(isDataCell)
+}
+
 /** Returns the index of the first data row in a file with no header, or -1 if there is none. */
 function findFirstDataRow(rows: Row[]): number {
   const validRow = rows.find(opensWithCreature)
   if (!validRow) return -1
-  // An earlier row of the same width that contains a number is a data row with an invalid first cell.
+  const dataWidth = countFilledCells(validRow)
   return rows.findIndex(
-    (row) =>
-      row === validRow || (hasNumber(row) && countFilledCells(row) === countFilledCells(validRow)),
+    (row) => row === validRow || (countFilledCells(row) === dataWidth && hasInvalidFirstCell(row)),
   )
 }
 
@@ -88,7 +99,7 @@ function isHeaderOf(above: Row, data: Row): boolean {
   const { level, skillLevel } = headingsIn(above)
   if ((level ?? skillLevel) !== undefined) return true
   const width = countFilledCells(above)
-  return width >= countFilledCells(data) && (width > 1 || /national|dex/i.test(above.cells.join()))
+  return width >= countFilledCells(data) && (width > 1 || NATIONAL_HEADING.test(above.cells.join()))
 }
 
 /** With no header the order is number, level, skill level, and a column of names can be anywhere. */
@@ -106,9 +117,12 @@ function layoutByPosition(rows: Row[], firstRow: number): Layout {
 
 /** Finds the columns from the file's first rows. Undefined when none holds the numbers. */
 export function findLayout(rows: Row[]): Layout | undefined {
-  for (const [at, header] of rows.entries()) {
-    const { number, ...others } = hasNumber(header) ? {} : headingsIn(header)
-    if (number !== undefined) return { firstRow: at + 1, header, columns: { ...others, number } }
+  for (const [index, header] of rows.entries()) {
+    const { number, ...otherColumns } = headingsIn(header)
+    // A row with a numeric cell needs a second heading to count as a header.
+    const isHeader =
+      number !== undefined && (!hasNumber(header) || Object.keys(otherColumns).length > 0)
+    if (isHeader) return { firstRow: index + 1, header, columns: { ...otherColumns, number } }
   }
 
   const firstRow = findFirstDataRow(rows)

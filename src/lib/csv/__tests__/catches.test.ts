@@ -44,6 +44,7 @@ test.each(
     'extra columns': 'id,number,note,level,skillLevel\n1,4,"a, ""b""\nc",7,2\n2,16,5" tall,5,1',
     'numbers as people write them': 'number;level;skillLevel\n#004;7.0;2,0\n#016;5,00;01',
     'decimal commas and no header': '4,0;7,0;2,0\n16,0;5,0;1,0',
+    'an extra column with a numeric heading': 'level,number,sl,2026\n7,4,2,3\n5,16,1,3',
     'scientific notation': '4E+00,7,2\n1.6E+01,5.00E+00,1',
     'full-width digits': '４,７,２\n１６,5,1',
     'a repeated header': 'number,level,sl\n4,7,2\nnumber,level,sl\n16,5,1',
@@ -119,6 +120,9 @@ test.each([
   ['level\n5', 'noNumberColumn'],
   ['national\n25', 'noNumberColumn'],
   ['price,stock\n5,1', 'noNumberColumn'],
+  ['price,stock,2026\n5,1,2', 'noNumberColumn'],
+  ['national,2026\n25,3', 'noNumberColumn'],
+  ['level,2026\n5,3', 'noNumberColumn'],
   ['Just some words', 'noNumberColumn'],
   ['number,note\n4,"open\n16,x', 'openQuote'],
 ])('%j is refused as %s', (text, fault) => {
