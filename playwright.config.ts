@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test'
 
 import { chromiumOptions } from './scripts/browser/chromium'
+import { PHONE_VIEWPORT } from './scripts/browser/phone-options'
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -11,7 +12,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   use: {
     launchOptions: chromiumOptions(),
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE_VIEWPORT,
     locale: 'en',
     actionTimeout: 15_000,
   },
